@@ -1,0 +1,36 @@
+import { defineConfig } from 'vitest/config';
+
+const SERVER_TEST_OPTIONS = {
+  globalSetup: 'apps/server/test/globalSetup.ts',
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'shared',
+          include: ['packages/shared/src/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          ...SERVER_TEST_OPTIONS,
+          name: 'server',
+          include: ['apps/server/src/**/*.test.ts'],
+          exclude: ['**/*.service.test.ts'],
+        },
+      },
+      {
+        test: {
+          ...SERVER_TEST_OPTIONS,
+          name: 'services',
+          include: ['apps/server/src/**/*.service.test.ts'],
+        },
+      },
+    ],
+  },
+});
