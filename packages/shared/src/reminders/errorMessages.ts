@@ -1,0 +1,3 @@
+import type { ErrorMessages } from '../common/errorTypes';
+
+export const REMINDER_ERROR_MESSAGES = {} satisfies ErrorMessages;

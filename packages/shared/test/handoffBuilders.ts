@@ -1,0 +1,3 @@
+export function buildHandoffState(overrides = {}) {
+  return { rules: [], ...overrides };
+}

@@ -1,0 +1,3 @@
+export function buildRecordKeyState(overrides = {}) {
+  return { keyVersion: 0, wrappedKey: null, ...overrides };
+}
