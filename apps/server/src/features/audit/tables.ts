@@ -1,0 +1,25 @@
+import type { AuditAction } from '@kinrelay/shared/audit/auditActions';
+import type { AuditSubjects } from '@kinrelay/shared/audit/auditTypes';
+import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { encryptedColumn, timestampColumn } from '../../database/columns';
+import { careRecords } from '../records/tables';
+
+/** A trigger refuses UPDATE, and DELETE while the record exists. */
+export const auditEvents = pgTable(
+  'audit_events',
+  {
+    id: uuid().primaryKey(),
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    recordId: uuid()
+      .notNull()
+      .references(() => careRecords.id, { onDelete: 'cascade' }),
+    /** `null` for a job. Not a foreign key, because the event outlives the actor's account. */
+    actorId: uuid(),
+    action: text().$type<AuditAction>().notNull(),
+    target: text().notNull(),
+    at: timestampColumn().notNull(),
+    ip: text(),
+    content: encryptedColumn<AuditSubjects>().notNull(),
+  },
+  (table) => [index().on(table.recordId, table.sequence)]
+);

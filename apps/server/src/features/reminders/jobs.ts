@@ -1,0 +1,4 @@
+import type { Job } from '../../jobs/Job';
+
+// PLACEHOLDER
+export const REMINDER_JOBS: Job[] = [];
