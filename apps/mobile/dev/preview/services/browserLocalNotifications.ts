@@ -1,0 +1,4 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { LocalNotifications } from '@/services/localNotifications/LocalNotifications';
+
+export const browserLocalNotifications = {} as LocalNotifications;

@@ -1,0 +1,4 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { PdfViewer } from '@/services/pdfViewer/PdfViewer';
+
+export const browserPdfViewer = {} as PdfViewer;

@@ -1,0 +1,22 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@dr.pogodin',
+  '@notifee',
+  '@noble',
+  '@scure',
+  '@panva',
+  'hpke',
+  'uuid',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  transform: {
+    '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
+  },
+  testTimeout: 60_000,
+};

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/useAppTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface StatusPillProps {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+}
+
+export function StatusPill({ label, tone, icon }: StatusPillProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.pill, { backgroundColor: colors[`${tone}Container`] }]}>
+      {icon && <Icon name={icon} color={tone} size={14} />}
+      <AppText variant="caption" color={tone}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: SPACING.xxs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADIUS.badge,
+  },
+});

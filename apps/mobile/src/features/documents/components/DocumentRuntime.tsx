@@ -1,0 +1,6 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { ReactNode } from 'react';
+
+export function DocumentRuntime(): ReactNode {
+  return null;
+}

@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { HomeScreen } from '@/features/records/screens/HomeScreen';
+import { RemindersScreen } from '@/features/reminders/screens/RemindersScreen';
+import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { MIN_TARGET_SIZE } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+export type TabParamList = { Home: undefined; Reminders: undefined; Settings: undefined };
+
+const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
+  Home: { active: 'home', inactive: 'home-outline' },
+  Reminders: { active: 'calendar-clock', inactive: 'calendar-clock-outline' },
+  Settings: { active: 'cog', inactive: 'cog-outline' },
+};
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  const { colors, typography } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarLabelStyle: typography.caption,
+        tabBarStyle: { height: MIN_TARGET_SIZE + typography.caption.lineHeight + insets.bottom },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']}
+            color={focused ? 'primary' : 'onSurfaceVariant'}
+            size={24}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Reminders" component={RemindersScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

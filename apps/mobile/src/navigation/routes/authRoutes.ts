@@ -1,0 +1,8 @@
+import type { RouteTable } from '../RouteTable';
+
+export type AuthParamList = {
+  Security: undefined;
+};
+
+// PLACEHOLDER
+export const AUTH_ROUTES: RouteTable<AuthParamList> = {};

@@ -1,0 +1,8 @@
+import type { RouteTable } from '../RouteTable';
+
+export type DrillParamList = {
+  Drill: { recordId: string };
+};
+
+// PLACEHOLDER
+export const DRILL_ROUTES: RouteTable<DrillParamList> = {};

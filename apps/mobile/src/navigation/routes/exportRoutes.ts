@@ -1,0 +1,10 @@
+import type { RouteTable } from '../RouteTable';
+
+export type ExportParamList = {
+  EmergencySheet: { recordId: string };
+  LetterOfIntent: { recordId: string };
+  StartHere: { recordId: string };
+};
+
+// PLACEHOLDER
+export const EXPORT_ROUTES: RouteTable<ExportParamList> = {};

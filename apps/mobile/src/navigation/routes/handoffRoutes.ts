@@ -1,0 +1,9 @@
+import type { RouteTable } from '../RouteTable';
+
+export type HandoffParamList = {
+  Handoff: { recordId: string };
+  CheckIn: undefined;
+};
+
+// PLACEHOLDER
+export const HANDOFF_ROUTES: RouteTable<HandoffParamList> = {};

@@ -1,0 +1,4 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { DocumentPicker } from './DocumentPicker';
+
+export const nativeDocumentPicker = {} as DocumentPicker;

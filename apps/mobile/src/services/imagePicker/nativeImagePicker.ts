@@ -1,0 +1,4 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { ImagePicker } from './ImagePicker';
+
+export const nativeImagePicker = {} as ImagePicker;

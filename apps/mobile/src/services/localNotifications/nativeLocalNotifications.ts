@@ -1,0 +1,4 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { LocalNotifications } from './LocalNotifications';
+
+export const nativeLocalNotifications = {} as LocalNotifications;

@@ -1,0 +1,2 @@
+/* eslint-disable -- PLACEHOLDER */
+export interface Passkeys {}

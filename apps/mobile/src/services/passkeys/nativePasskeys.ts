@@ -1,0 +1,4 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { Passkeys } from './Passkeys';
+
+export const nativePasskeys = {} as Passkeys;

@@ -1,0 +1,4 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { PdfViewer } from './PdfViewer';
+
+export const nativePdfViewer = {} as PdfViewer;

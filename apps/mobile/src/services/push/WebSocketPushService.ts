@@ -1,0 +1,6 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { PushService } from './PushService';
+
+export class WebSocketPushService implements PushService {
+  constructor(apiUrl: string) {}
+}

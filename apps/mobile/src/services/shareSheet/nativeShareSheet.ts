@@ -1,0 +1,4 @@
+/* eslint-disable -- PLACEHOLDER */
+import type { ShareSheet } from './ShareSheet';
+
+export const nativeShareSheet = {} as ShareSheet;

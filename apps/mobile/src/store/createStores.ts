@@ -1,0 +1,81 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { persist, type PersistStorage } from 'zustand/middleware';
+import {
+  readEncryptedJson,
+  removeEncryptedJson,
+  writeEncryptedJson,
+} from '@/services/encryptedStorage/encryptedStorage';
+
+type Store<State> = UseBoundStore<StoreApi<State>>;
+
+const STORE_FORMAT_VERSION = 1;
+
+const hydrateCallbacks: (() => Promise<void>)[] = [];
+const resetCallbacks: (() => void)[] = [];
+
+/** Holds the latest failure to write a store to disk, such as a full disk. */
+export const useStorageErrorStore = create<{ error: unknown }>(() => ({ error: null }));
+
+function createEncryptedStorage<State>(): PersistStorage<State> {
+  return {
+    getItem: readEncryptedJson,
+    setItem: (name, value) =>
+      writeEncryptedJson(name, value).then(
+        () => useStorageErrorStore.setState({ error: null }),
+        (error: unknown) => useStorageErrorStore.setState({ error })
+      ),
+    removeItem: removeEncryptedJson,
+  };
+}
+
+/** State that is kept encrypted on disk and survives sign-out. It must be JSON. */
+export function createPersistedStore<State extends object>(
+  name: string,
+  initialState: State
+): Store<State> {
+  let hydrationError: unknown;
+  const store = create<State>()(
+    persist(() => initialState, {
+      name,
+      version: STORE_FORMAT_VERSION,
+      storage: createEncryptedStorage(),
+      skipHydration: true,
+      onRehydrateStorage: () => (_state, error) => {
+        hydrationError = error;
+      },
+    })
+  );
+  hydrateCallbacks.push(async () => {
+    await store.persist.rehydrate();
+    // zustand swallows a read error, and the next write would then replace the stored state.
+    if (hydrationError) {
+      throw hydrationError;
+    }
+  });
+  return store;
+}
+
+/** State that is kept encrypted on disk and reset at sign-out. It must be JSON. */
+export function createPersistedUserStore<State extends object>(
+  name: string,
+  initialState: State
+): Store<State> {
+  const store = createPersistedStore(name, initialState);
+  resetCallbacks.push(() => store.setState(initialState, true));
+  return store;
+}
+
+/** State that is kept in memory and reset at sign-out. */
+export function createUserStore<State extends object>(initialState: State): Store<State> {
+  const store = create<State>(() => initialState);
+  resetCallbacks.push(() => store.setState(initialState, true));
+  return store;
+}
+
+export async function hydrateStores(): Promise<void> {
+  await Promise.all(hydrateCallbacks.map((hydrateStore) => hydrateStore()));
+}
+
+export function resetUserStores(): void {
+  resetCallbacks.forEach((resetStore) => resetStore());
+}

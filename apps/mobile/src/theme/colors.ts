@@ -1,0 +1,68 @@
+export const LIGHT_COLORS = {
+  background: '#F8FAFC',
+  surface: '#FFFFFF',
+  surfaceSelected: '#F0FDFA',
+  onSurface: '#0F172A',
+  onSurfaceVariant: '#475569',
+  placeholder: '#64748B',
+  outline: '#64748B',
+  outlineVariant: '#E2E8F0',
+  primary: '#0F766E',
+  primaryContainer: '#CCFBF1',
+  onPrimary: '#FFFFFF',
+  secondary: '#C2410C',
+  secondaryContainer: '#FFEDD5',
+  success: '#15803D',
+  successContainer: '#DCFCE7',
+  warning: '#B45309',
+  warningContainer: '#FEF3C7',
+  error: '#B91C1C',
+  errorContainer: '#FEE2E2',
+  info: '#1D4ED8',
+  infoContainer: '#DBEAFE',
+  tertiary: '#7C3AED',
+  tertiaryContainer: '#EDE9FE',
+  neutral: '#475569',
+  neutralContainer: '#E2E8F0',
+  hero: '#115E59',
+  onHero: '#FFFFFF',
+  scrim: '#020617',
+};
+
+export type Palette = typeof LIGHT_COLORS;
+export type ColorName = keyof Palette;
+
+export const DARK_COLORS: Palette = {
+  background: '#0F172A',
+  surface: '#1E293B',
+  surfaceSelected: '#0F2E2D',
+  onSurface: '#F8FAFC',
+  onSurfaceVariant: '#CBD5E1',
+  placeholder: '#94A3B8',
+  outline: '#94A3B8',
+  outlineVariant: '#334155',
+  primary: '#2DD4BF',
+  primaryContainer: '#134E4A',
+  onPrimary: '#0F172A',
+  secondary: '#FB923C',
+  secondaryContainer: '#431407',
+  success: '#4ADE80',
+  successContainer: '#14532D',
+  warning: '#F59E0B',
+  warningContainer: '#451A03',
+  error: '#F87171',
+  errorContainer: '#450A0A',
+  info: '#60A5FA',
+  infoContainer: '#1E3A5F',
+  tertiary: '#A78BFA',
+  tertiaryContainer: '#2E1065',
+  neutral: '#CBD5E1',
+  neutralContainer: '#334155',
+  hero: '#115E59',
+  onHero: '#FFFFFF',
+  scrim: '#020617',
+};
+
+/** A color that has a matching `<tone>Container` background. */
+export type Tone =
+  'primary' | 'secondary' | 'tertiary' | 'success' | 'warning' | 'error' | 'info' | 'neutral';

@@ -1,0 +1,3 @@
+export class FakeBiometrics {
+  authenticateUser = jest.fn(async () => 'passed');
+}

@@ -1,0 +1,15 @@
+export class FakeConnectivity {
+  isOnline = true;
+  listeners = new Set();
+
+  subscribe(listener) {
+    this.listeners.add(listener);
+    listener(this.isOnline);
+    return () => this.listeners.delete(listener);
+  }
+
+  setOnline(isOnline) {
+    this.isOnline = isOnline;
+    this.listeners.forEach((listener) => listener(isOnline));
+  }
+}

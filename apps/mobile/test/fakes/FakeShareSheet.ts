@@ -1,0 +1,3 @@
+export class FakeShareSheet {
+  shareFile = jest.fn(async () => undefined);
+}
