@@ -1,3 +1,3 @@
 export function buildRecordKeyState(overrides = {}) {
-  return { keyVersion: 0, wrappedKey: null, ...overrides };
+  return { keyVersion: 0, wrappedKey: null, holderCount: 0, pendingRecipients: [], ...overrides };
 }
