@@ -4,6 +4,7 @@ export type ExportParamList = {
   EmergencySheet: { recordId: string };
   LetterOfIntent: { recordId: string };
   StartHere: { recordId: string };
+  EssentialsReview: { recordId: string };
 };
 
 // PLACEHOLDER

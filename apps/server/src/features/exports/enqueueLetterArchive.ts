@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import type { TransactionContext } from '../../database/runInTransaction';
+import { getRecordContent } from '../records/getRecordContent';
+import { getRecordHeader } from '../records/getRecordHeader';
+import { letterArchives } from './tables';
+
+/**
+ * Captures the record so that a job stores its letter of intent in the vault. Call it before
+ * `ownerId` changes, because the letter names the owner as its author.
+ */
+export async function enqueueLetterArchive(
+  context: TransactionContext,
+  recordId: string
+): Promise<void> {
+  const header = await getRecordHeader(context, recordId);
+  const content = await getRecordContent(context, recordId);
+  const id = randomUUID();
+  await context.database.insert(letterArchives).values({
+    id,
+    recordId,
+    content: context.keyRing.encrypt(id, { ...header, ...content }),
+    createdAt: context.now,
+  });
+}
