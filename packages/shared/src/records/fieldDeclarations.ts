@@ -7,6 +7,8 @@ interface BaseField {
   isRequired?: boolean;
   /** Shown first, and decides the completion mark. */
   isCoreField?: boolean;
+  /** A list item shows the field even while it is unanswered. */
+  isSafetyCritical?: boolean;
   isOnEmergencySheet?: boolean;
   isInStaffPlan?: boolean;
   /** The field applies only while the sibling field `key` holds one of `values`. */
@@ -50,6 +52,8 @@ export type FieldDeclaration = ScalarFieldDeclaration | GroupFieldDeclaration;
 /** Maps field keys to declarations, in display order. */
 export type FieldDeclarations = Readonly<Record<string, FieldDeclaration>>;
 
+export type FieldEntry = [key: string, declaration: FieldDeclaration];
+
 /** `null` and a missing key both mean unanswered. */
 export type ScalarValue = string | boolean | null;
 export type GroupRow = { id: string; [key: string]: ScalarValue | undefined };
@@ -78,9 +82,19 @@ export function isAnswered(value: FieldValue | undefined): boolean {
     return value.trim() !== '';
   }
   if (Array.isArray(value)) {
-    return value.some(({ id, ...rowValues }) => Object.values(rowValues).some(isAnswered));
+    return getAnsweredRows(value).length > 0;
   }
   return typeof value === 'boolean';
+}
+
+export function getGroupRows(value: FieldValue | undefined): GroupRow[] {
+  return Array.isArray(value) ? value : [];
+}
+
+export function getAnsweredRows(value: FieldValue | undefined): GroupRow[] {
+  return getGroupRows(value).filter(({ id, ...rowValues }) =>
+    Object.values(rowValues).some(isAnswered)
+  );
 }
 
 export function isFieldApplicable({ appliesWhen }: FieldDeclaration, values: FieldValues): boolean {

@@ -1,5 +1,5 @@
 import { SECTION_FIELDS } from '../sections/sectionFields';
-import type { FieldDeclarations, ValuesOf } from './fieldDeclarations';
+import type { FieldDeclarations, FieldEntry, ValuesOf } from './fieldDeclarations';
 import { ALLERGY_FIELDS } from './fields/allergyFields';
 import { CONTACT_FIELDS } from './fields/contactFields';
 import { COVERAGE_FIELDS } from './fields/coverageFields';
@@ -25,4 +25,9 @@ export type ScopeValues<Scope extends RecordScope> = ValuesOf<(typeof SCOPE_FIEL
 /** Returns the declarations of `scope` for code that treats every scope alike. */
 export function getScopeFields(scope: RecordScope): FieldDeclarations {
   return SCOPE_FIELDS[scope];
+}
+
+/** Returns the fields of `scope` in display order, without a section's "Does not apply" flag. */
+export function listContentFields(scope: RecordScope): FieldEntry[] {
+  return Object.entries(getScopeFields(scope)).filter(([key]) => key !== 'isNotApplicable');
 }

@@ -1,4 +1,7 @@
+import { CALENDAR_DATE_FORMAT } from '@kinrelay/shared/common/dates';
 import type { ComponentType } from 'react';
+
+export const PICKER_VALUE_FORMATS = { date: CALENDAR_DATE_FORMAT, time: 'HH:mm' };
 
 export interface DatePickerProps {
   label: string;

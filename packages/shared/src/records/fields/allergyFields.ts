@@ -15,6 +15,7 @@ export const ALLERGY_FIELDS = {
     label: 'How serious it is',
     options: { mild: 'Mild', moderate: 'Moderate', severe: 'Severe' },
     isCoreField: true,
+    isSafetyCritical: true,
     ...ON_SHEET_AND_STAFF_PLAN,
   },
 } as const satisfies FieldDeclarations;

@@ -32,6 +32,7 @@ export const MEDICATION_FIELDS = {
     help: 'Copy it exactly from the label.',
     appliesWhen: WHEN_FIXED_DOSE,
     isCoreField: true,
+    isSafetyCritical: true,
     ...ON_SHEET_AND_STAFF_PLAN,
   },
   schedule: {
@@ -40,6 +41,7 @@ export const MEDICATION_FIELDS = {
     help: 'For example 8 AM and 8 PM.',
     appliesWhen: { key: 'kind', values: ['scheduled'] },
     isCoreField: true,
+    isSafetyCritical: true,
     ...ON_SHEET_AND_STAFF_PLAN,
   },
   whenToGive: {
@@ -47,6 +49,7 @@ export const MEDICATION_FIELDS = {
     label: 'When to give it',
     appliesWhen: WHEN_UNSCHEDULED,
     isCoreField: true,
+    isSafetyCritical: true,
     ...ON_SHEET_AND_STAFF_PLAN,
   },
   minimumInterval: {
@@ -54,6 +57,7 @@ export const MEDICATION_FIELDS = {
     label: 'Shortest time between doses',
     appliesWhen: WHEN_UNSCHEDULED,
     isCoreField: true,
+    isSafetyCritical: true,
     ...ON_SHEET_AND_STAFF_PLAN,
   },
   dailyMaximum: {
@@ -61,6 +65,7 @@ export const MEDICATION_FIELDS = {
     label: 'Most in 24 hours',
     appliesWhen: WHEN_UNSCHEDULED,
     isCoreField: true,
+    isSafetyCritical: true,
     ...ON_SHEET_AND_STAFF_PLAN,
   },
   taperSteps: {

@@ -40,6 +40,7 @@ export const PROTOCOL_FIELDS = {
     type: 'longText',
     label: 'When to call emergency services',
     isCoreField: true,
+    isSafetyCritical: true,
     ...ON_SHEET_AND_STAFF_PLAN,
   },
 } as const satisfies FieldDeclarations;

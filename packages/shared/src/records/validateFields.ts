@@ -1,0 +1,98 @@
+import type { z } from 'zod';
+import { getDialUrl } from '../common/phoneNumbers';
+import {
+  getGroupRows,
+  isAnswered,
+  isFieldApplicable,
+  type FieldDeclaration,
+  type FieldDeclarations,
+  type FieldValues,
+  type GroupRow,
+} from './fieldDeclarations';
+import { getFieldValuesSchema } from './fieldSchemas';
+import { getScopeFields } from './scopeFields';
+import type { RecordScope } from './scopes';
+
+/** Maps a field path, such as `name` or `taperSteps.1.startsOn`, to a message for the user. */
+export type FieldErrors = Record<string, string>;
+
+function getRequiredMessage(declaration: FieldDeclaration): string {
+  switch (declaration.type) {
+    case 'group':
+      return `Add at least one ${declaration.rowLabel}.`;
+    case 'date':
+      return 'Choose a date.';
+    case 'boolean':
+    case 'enum':
+    case 'timeZone':
+      return 'Choose one of the options.';
+    default:
+      return 'This needs an answer.';
+  }
+}
+
+function getIssuePath(issue: z.core.$ZodIssue): string {
+  const path = issue.code === 'unrecognized_keys' ? [...issue.path, issue.keys[0]] : issue.path;
+  return path.join('.');
+}
+
+function getDeclarationErrors(
+  declarations: FieldDeclarations,
+  values: FieldValues,
+  pathPrefix = ''
+): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const [key, declaration] of Object.entries(declarations)) {
+    if (!isFieldApplicable(declaration, values)) {
+      continue;
+    }
+    const path = pathPrefix + key;
+    const value = values[key];
+    const rows = getGroupRows(value);
+    if (declaration.type === 'group' && rows.length > 0) {
+      rows.forEach((row, index) => {
+        Object.assign(errors, getDeclarationErrors(declaration.fields, row, `${path}.${index}.`));
+      });
+    } else if (declaration.isRequired && !isAnswered(value)) {
+      errors[path] = getRequiredMessage(declaration);
+    } else if (declaration.type === 'phone' && isAnswered(value) && !getDialUrl(String(value))) {
+      errors[path] = 'Enter a phone number, such as (555) 010-4477.';
+    }
+  }
+  return errors;
+}
+
+function getTaperStepErrors(steps: GroupRow[]): FieldErrors {
+  const errors: FieldErrors = {};
+  steps.forEach(({ startsOn, endsOn }, index) => {
+    const previousEndsOn = steps[index - 1]?.endsOn;
+    if (startsOn && previousEndsOn && startsOn <= previousEndsOn) {
+      errors[`taperSteps.${index}.startsOn`] = `Choose a day after step ${index} ends.`;
+    }
+    if (startsOn && endsOn && endsOn < startsOn) {
+      errors[`taperSteps.${index}.endsOn`] = 'The last day cannot be before the first day.';
+    }
+  });
+  return errors;
+}
+
+/**
+ * Validates all the `fields` of one form or list item, which may be unparsed JSON. The result is
+ * empty when they can be saved.
+ */
+export function validateFields(scope: RecordScope, fields: FieldValues): FieldErrors {
+  const issues = getFieldValuesSchema(scope).safeParse(fields).error?.issues ?? [];
+  const schemaErrors = Object.fromEntries(
+    issues.map((issue) => [getIssuePath(issue), issue.message])
+  );
+  // The remaining rules rely on each value having its declared type.
+  if (issues.some((issue) => issue.code === 'invalid_type' || issue.code === 'invalid_value')) {
+    return schemaErrors;
+  }
+  const isTaper = scope === 'medications' && fields.kind === 'tapering';
+  return {
+    ...getDeclarationErrors(getScopeFields(scope), fields),
+    ...(isTaper && getTaperStepErrors(getGroupRows(fields.taperSteps))),
+    ...schemaErrors,
+  };
+}
