@@ -7,5 +7,5 @@ export async function getHandoffState(
   dependencies: Dependencies,
   access: RecordAccess
 ): Promise<HandoffState> {
-  return { rules: [] };
+  return { rules: [], requests: [], transfers: [] };
 }
