@@ -1,51 +1,74 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { ScreenBannerContext } from '@/components/ui/Screen';
+import { SessionLoadingScreen } from '@/features/auth/screens/SessionLoadingScreen';
+import { WelcomeScreen } from '@/features/auth/screens/WelcomeScreen';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useSessionStore } from '@/store/useSessionStore';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { APP_ROUTES } from './appRoutes';
-import { LINKING } from './linking';
-import { ENROLMENT_ROUTES, SIGN_IN_ROUTES } from './routes/signInRoutes';
+import { deferIncomingLinks, LINKING } from './linking';
 import { SignedInRuntime } from './SignedInRuntime';
 import { TabNavigator } from './TabNavigator';
 
+const SCREEN_OPTIONS = { headerShown: false };
+
 const Stack = createNativeStackNavigator();
 
-function renderScreens(routes: Record<string, { component: unknown }>): ReactNode {
-  return Object.entries(routes).map(([name, { component }]) => (
-    <Stack.Screen key={name} name={name} component={component as ComponentType} />
-  ));
+function useNavigationTheme(): Theme {
+  const { colors, dark } = useAppTheme();
+  return {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.secondary,
+    },
+  };
+}
+
+/** Handles no link, so that a link opens in `SignedInNavigator` after sign-in. */
+function SignedOutNavigator(): ReactNode {
+  const theme = useNavigationTheme();
+  const status = useSessionStore((state) => state.status);
+  useEffect(deferIncomingLinks, []);
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {status === 'loadingUser' && (
+          <Stack.Screen name="Loading" component={SessionLoadingScreen} />
+        )}
+        {status !== 'loadingUser' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function SignedInNavigator(): ReactNode {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer linking={LINKING} theme={theme}>
+      <ScreenBannerContext value={<SyncBanner />}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(APP_ROUTES).map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </ScreenBannerContext>
+      <SignedInRuntime />
+    </NavigationContainer>
+  );
 }
 
 export function RootNavigator(): ReactNode {
-  const { colors, dark } = useAppTheme();
-  const status = useSessionStore((state) => state.status);
-  const hasAccountData = status === 'signedIn' || status === 'expired';
-  const navigationColors = {
-    primary: colors.primary,
-    background: colors.background,
-    card: colors.surface,
-    text: colors.onSurface,
-    border: colors.outlineVariant,
-    notification: colors.secondary,
-  };
-
-  return (
-    <NavigationContainer
-      linking={LINKING}
-      theme={{ ...DefaultTheme, dark, colors: navigationColors }}
-    >
-      <ScreenBannerContext value={hasAccountData && <SyncBanner />}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {hasAccountData && <Stack.Screen name="Tabs" component={TabNavigator} />}
-          {hasAccountData && renderScreens(APP_ROUTES)}
-          {(status === 'signedOut' || status === 'expired') && renderScreens(SIGN_IN_ROUTES)}
-          {status === 'enrolling' && renderScreens(ENROLMENT_ROUTES)}
-        </Stack.Navigator>
-      </ScreenBannerContext>
-      {hasAccountData && <SignedInRuntime />}
-    </NavigationContainer>
+  const hasAccountData = useSessionStore(
+    ({ status }) => status === 'signedIn' || status === 'expired'
   );
+  return hasAccountData ? <SignedInNavigator /> : <SignedOutNavigator />;
 }

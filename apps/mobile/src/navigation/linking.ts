@@ -1,13 +1,31 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { APP_ROUTES } from './appRoutes';
-import { ENROLMENT_ROUTES, SIGN_IN_ROUTES } from './routes/signInRoutes';
 
-const routePaths = Object.entries({ ...APP_ROUTES, ...SIGN_IN_ROUTES, ...ENROLMENT_ROUTES }).map(
-  ([name, { path }]) => [name, path]
-);
+const routePaths = Object.entries(APP_ROUTES).map(([name, { path }]) => [name, path]);
+
+let deferredUrl: string | null = null;
+let isLaunchUrlConsumed = false;
+
+/** Keeps the latest link that arrives before sign-in. Returns a function that stops listening. */
+export function deferIncomingLinks(): () => void {
+  const subscription = Linking.addEventListener('url', ({ url }) => {
+    deferredUrl = url;
+  });
+  return () => subscription.remove();
+}
+
+/** Returns each link once, so that it does not open again for the next user who signs in. */
+async function consumeInitialUrl(): Promise<string | null | undefined> {
+  const url = deferredUrl ?? (isLaunchUrlConsumed ? null : await Linking.getInitialURL());
+  deferredUrl = null;
+  isLaunchUrlConsumed = true;
+  return url;
+}
 
 export const LINKING: LinkingOptions<ReactNavigation.RootParamList> = {
   prefixes: ['kinrelay://'],
+  getInitialURL: consumeInitialUrl,
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -1,4 +1,4 @@
-/* eslint-disable -- PLACEHOLDER */
 import type { Biometrics } from '@/services/biometrics/Biometrics';
 
-export const browserBiometrics = {} as Biometrics;
+/** A browser has no biometric prompt, so the check always passes. */
+export const browserBiometrics: Biometrics = { authenticateUser: async () => 'passed' };

@@ -2,6 +2,7 @@ import type { RouteTable } from '../RouteTable';
 
 export type AuthParamList = {
   Security: undefined;
+  RestoreKey: undefined;
 };
 
 // PLACEHOLDER

@@ -3,8 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/definePreparedQuery';
 import type { Dependencies } from '../../dependencies';
 import { ForbiddenError, UnauthorizedError } from '../../http/errors';
-import { hashSessionToken } from './createSession';
 import { sessions, users } from './tables';
+import { hashToken } from './tokens';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
@@ -30,6 +30,7 @@ const getSessionQuery = definePreparedQuery((database) =>
       mfaEnrolled: users.mfaEnrolled,
       secondFactorAt: sessions.secondFactorAt,
       lastUsedAt: sessions.lastUsedAt,
+      revokedAt: sessions.revokedAt,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
@@ -46,14 +47,17 @@ export async function authenticateSession(
   if (!authorization?.startsWith('Bearer ')) {
     throw new UnauthorizedError('session_invalid', 'The Authorization header has no bearer token');
   }
-  const tokenHash = hashSessionToken(authorization.slice('Bearer '.length));
+  const tokenHash = hashToken(authorization.slice('Bearer '.length));
   const [session] = await getSessionQuery(database).execute({ tokenHash });
+  if (session?.revokedAt) {
+    throw new UnauthorizedError('session_invalid', 'The session was revoked', { isRevoked: true });
+  }
   const now = clock.now();
   if (!session || now.getTime() - session.lastUsedAt.getTime() > SESSION_IDLE_TIMEOUT_MS) {
     throw new UnauthorizedError('session_invalid', 'The bearer token is unknown or expired');
   }
 
-  const { lastUsedAt, ...caller } = session;
+  const { lastUsedAt, revokedAt, ...caller } = session;
   if (now.getTime() - lastUsedAt.getTime() > LAST_USED_RESOLUTION_MS) {
     await database
       .update(sessions)

@@ -1,6 +1,6 @@
-import { hash, randomBytes } from 'node:crypto';
 import type { TransactionContext } from '../../database/runInTransaction';
 import { sessions } from './tables';
+import { generateToken, hashToken } from './tokens';
 
 interface CreateSessionInput {
   userId: string;
@@ -8,19 +8,15 @@ interface CreateSessionInput {
   hasPassedSecondFactor: boolean;
 }
 
-export function hashSessionToken(token: string): string {
-  return hash('sha256', token, 'base64url');
-}
-
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
   { database, now }: TransactionContext,
   { userId, deviceName, hasPassedSecondFactor }: CreateSessionInput
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = generateToken();
   await database.insert(sessions).values({
     userId,
-    tokenHash: hashSessionToken(token),
+    tokenHash: hashToken(token),
     deviceName,
     createdAt: now,
     lastUsedAt: now,
