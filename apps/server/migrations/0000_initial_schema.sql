@@ -92,6 +92,41 @@ CREATE TABLE "subscriptions" (
 	"store_product_id" text
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"record_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"record_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "documents_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"content" "bytea" NOT NULL,
+	"category" text NOT NULL,
+	"section_key" text,
+	"expires_on" date,
+	"is_photo" boolean NOT NULL,
+	"file_key" uuid,
+	"preview_file_key" uuid,
+	"thumbnail_file_key" uuid,
+	"size_bytes" integer NOT NULL,
+	"mime" text NOT NULL,
+	"scan_state" text NOT NULL,
+	"rejection_reason" text,
+	"next_scan_at" timestamp (3) with time zone NOT NULL,
+	"uploaded_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "documents_rejected_has_no_file" CHECK ((scan_state = 'rejected') = (file_key is null))
+);
+--> statement-breakpoint
+CREATE TABLE "stored_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"document_id" uuid,
+	"content" "bytea" NOT NULL,
+	"size_bytes" integer DEFAULT 0 NOT NULL,
+	"reserved_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "letter_archives" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"record_id" uuid NOT NULL,
@@ -228,6 +263,10 @@ ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "pending_sign_ins" ADD CONSTRAINT "pending_sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_documents" ADD CONSTRAINT "deleted_documents_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letter_archives" ADD CONSTRAINT "letter_archives_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handoff_rules" ADD CONSTRAINT "handoff_rules_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +294,10 @@ CREATE INDEX "audit_events_record_id_sequence_index" ON "audit_events" USING btr
 CREATE INDEX "one_time_codes_email_purpose_index" ON "one_time_codes" USING btree ("email","purpose");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "deleted_documents_record_id_index" ON "deleted_documents" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "documents_record_id_index" ON "documents" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "documents_next_scan_at_index" ON "documents" USING btree ("next_scan_at") WHERE scan_state = 'pending';--> statement-breakpoint
+CREATE INDEX "stored_files_document_id_index" ON "stored_files" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "letter_archives_record_id_index" ON "letter_archives" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "members_record_id_index" ON "members" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint

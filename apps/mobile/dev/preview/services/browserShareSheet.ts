@@ -1,4 +1,8 @@
-/* eslint-disable -- PLACEHOLDER */
 import type { ShareSheet } from '@/services/shareSheet/ShareSheet';
 
-export const browserShareSheet = {} as ShareSheet;
+/** Saves the file as a browser download. */
+export const browserShareSheet: ShareSheet = {
+  async shareFile({ uri, fileName }) {
+    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+  },
+};
