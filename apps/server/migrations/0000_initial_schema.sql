@@ -162,6 +162,7 @@ CREATE TABLE "members" (
 --> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid,
 	"email" text,
 	"record_id" uuid,
@@ -169,7 +170,23 @@ CREATE TABLE "notifications" (
 	"kind" text NOT NULL,
 	"content" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"digest_key" text,
+	"digest_id" uuid,
+	"acknowledged_at" timestamp (3) with time zone,
+	"read_at" timestamp (3) with time zone,
 	"email_settled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "pending_emails" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "pending_emails_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"notification_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	"digest_id" uuid,
+	"is_urgent" boolean NOT NULL,
+	"is_fallback" boolean NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "pending_emails_digestId_unique" UNIQUE("digest_id")
 );
 --> statement-breakpoint
 CREATE TABLE "allergies" (
@@ -273,6 +290,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_record_id_care_records_id_fk" FORE
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_emails" ADD CONSTRAINT "pending_emails_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allergies" ADD CONSTRAINT "allergies_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allergies" ADD CONSTRAINT "allergies_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_records" ADD CONSTRAINT "care_records_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -301,7 +319,13 @@ CREATE INDEX "stored_files_document_id_index" ON "stored_files" USING btree ("do
 CREATE INDEX "letter_archives_record_id_index" ON "letter_archives" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "members_record_id_index" ON "members" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "notifications_record_id_index" ON "notifications" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id") WHERE read_at IS NULL;--> statement-breakpoint
+CREATE INDEX "notifications_digest_key_created_at_index" ON "notifications" USING btree ("digest_key","created_at") WHERE digest_key IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "notifications_digest_id_index" ON "notifications" USING btree ("digest_id") WHERE digest_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "pending_emails_is_urgent_due_at_id_index" ON "pending_emails" USING btree ("is_urgent" DESC NULLS FIRST,"due_at","id");--> statement-breakpoint
+CREATE INDEX "pending_emails_notification_id_index" ON "pending_emails" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "allergies_record_id_index" ON "allergies" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "care_records_owner_id_index" ON "care_records" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "contacts_record_id_index" ON "contacts" USING btree ("record_id");--> statement-breakpoint

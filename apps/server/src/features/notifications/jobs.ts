@@ -1,4 +1,7 @@
+import { SECOND_MS } from '@kinrelay/shared/common/dates';
 import type { Job } from '../../jobs/Job';
+import { sendDueEmails } from './sendDueEmails';
 
-// PLACEHOLDER
-export const NOTIFICATION_JOBS: Job[] = [];
+export const NOTIFICATION_JOBS: Job[] = [
+  { name: 'send_due_emails', intervalMs: SECOND_MS, run: sendDueEmails },
+];
