@@ -9,7 +9,12 @@ export function renderMailText({ paragraphs, code, action }: MailMessage): strin
     .join('\n\n');
 }
 
-export function renderMailHtml({ subject, paragraphs, code, action }: MailMessage): string {
+export function renderMailHtml({
+  subject,
+  paragraphs,
+  code,
+  action,
+}: Omit<MailMessage, 'to'>): string {
   const blocks = paragraphs.map(
     (text) => `<p style="white-space:pre-line">${escapeHtml(text)}</p>`
   );
@@ -27,7 +32,7 @@ export function renderMailHtml({ subject, paragraphs, code, action }: MailMessag
 <html lang="en">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escapeHtml(subject)}</title></head>
 <body style="margin:0;padding:20px;background:#F8FAFC;color:#0F172A;font:16px/24px sans-serif">
-<div style="max-width:520px;margin:auto;padding:24px;border-radius:20px;background:#FFFFFF">
+<div role="main" style="max-width:520px;margin:auto;padding:24px;border-radius:20px;background:#FFFFFF">
 <p style="margin:0;color:#0F766E;font-weight:700">Kinrelay</p>
 <h1 style="font-size:22px;line-height:30px">${escapeHtml(subject)}</h1>
 ${blocks.join('\n')}
