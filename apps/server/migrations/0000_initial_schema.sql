@@ -272,6 +272,27 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_record_id_key_pk" PRIMARY KEY("record_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "item_versions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "item_versions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"record_id" uuid NOT NULL,
+	"scope" text NOT NULL,
+	"item_id" uuid,
+	"action" text NOT NULL,
+	"author_id" uuid,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "record_copies" (
+	"record_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"permissions_hash" text NOT NULL,
+	"viewed_at" timestamp (3) with time zone NOT NULL,
+	"synced_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "record_copies_record_id_user_id_pk" PRIMARY KEY("record_id","user_id")
+);
+--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "factor_resets" ADD CONSTRAINT "factor_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "factor_resets" ADD CONSTRAINT "factor_resets_approved_by_users_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +329,10 @@ ALTER TABLE "safety_flags" ADD CONSTRAINT "safety_flags_record_id_care_records_i
 ALTER TABLE "sections" ADD CONSTRAINT "sections_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sections" ADD CONSTRAINT "sections_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_versions" ADD CONSTRAINT "item_versions_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_versions" ADD CONSTRAINT "item_versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_copies" ADD CONSTRAINT "record_copies_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_copies" ADD CONSTRAINT "record_copies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_events_record_id_sequence_index" ON "audit_events" USING btree ("record_id","sequence");--> statement-breakpoint
 CREATE INDEX "one_time_codes_email_purpose_index" ON "one_time_codes" USING btree ("email","purpose");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
@@ -331,4 +356,7 @@ CREATE INDEX "care_records_owner_id_index" ON "care_records" USING btree ("owner
 CREATE INDEX "contacts_record_id_index" ON "contacts" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "coverage_record_id_index" ON "coverage" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "medications_record_id_index" ON "medications" USING btree ("record_id");--> statement-breakpoint
-CREATE INDEX "protocols_record_id_index" ON "protocols" USING btree ("record_id");
+CREATE INDEX "protocols_record_id_index" ON "protocols" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "item_versions_record_id_scope_sequence_index" ON "item_versions" USING btree ("record_id","scope","sequence");--> statement-breakpoint
+CREATE INDEX "item_versions_author_id_index" ON "item_versions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "record_copies_user_id_index" ON "record_copies" USING btree ("user_id");

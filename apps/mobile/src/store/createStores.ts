@@ -13,17 +13,22 @@ const STORE_FORMAT_VERSION = 1;
 const hydrateCallbacks: (() => Promise<void>)[] = [];
 const resetCallbacks: (() => void)[] = [];
 
-/** Holds the latest failure to write a store to disk, such as a full disk. */
-export const useStorageErrorStore = create<{ error: unknown }>(() => ({ error: null }));
+/** Names the stored values whose latest write failed, as on a full disk. */
+export const useStorageErrorStore = create<{ failedNames: string[] }>(() => ({ failedNames: [] }));
+
+/** Records the result of `write` in `useStorageErrorStore`. Never rejects. */
+export async function trackStorageWrite(name: string, write: Promise<void>): Promise<void> {
+  const [{ status }] = await Promise.allSettled([write]);
+  useStorageErrorStore.setState(({ failedNames }) => {
+    const otherNames = failedNames.filter((failedName) => failedName !== name);
+    return { failedNames: status === 'rejected' ? [...otherNames, name] : otherNames };
+  });
+}
 
 function createEncryptedStorage<State>(): PersistStorage<State> {
   return {
     getItem: readEncryptedJson,
-    setItem: (name, value) =>
-      writeEncryptedJson(name, value).then(
-        () => useStorageErrorStore.setState({ error: null }),
-        (error: unknown) => useStorageErrorStore.setState({ error })
-      ),
+    setItem: (name, value) => trackStorageWrite(name, writeEncryptedJson(name, value)),
     removeItem: removeEncryptedJson,
   };
 }

@@ -40,3 +40,6 @@ export const createRecordRequestSchema = z.object({
   timeZone: timeZoneSchema,
 });
 export type CreateRecordRequest = z.infer<typeof createRecordRequestSchema>;
+
+export const recordListSchema = z.object({ records: z.array(z.object({ id: idSchema })) });
+export type RecordList = z.infer<typeof recordListSchema>;

@@ -1,6 +1,11 @@
-/* eslint-disable -- PLACEHOLDER */
 import type { ReactNode } from 'react';
+import { useAccessExpiry } from '../hooks/useAccessExpiry';
+import { useAutomaticSync } from '../hooks/useAutomaticSync';
+import { useEditRetry } from '../hooks/useEditRetry';
 
 export function SyncRuntime(): ReactNode {
+  useAutomaticSync();
+  useEditRetry();
+  useAccessExpiry();
   return null;
 }

@@ -1,0 +1,114 @@
+import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
+import {
+  hasAccessEnded,
+  isReadAccessReduced,
+  redactInaccessibleEdits,
+} from '@kinrelay/shared/sync/accessLoss';
+import { getSessionToken } from '@/services/api/apiClient';
+import type { TaggedSnapshot } from '@/services/api/endpoints/sync';
+import {
+  readEncryptedJson,
+  removeEncryptedJson,
+  writeEncryptedJson,
+} from '@/services/encryptedStorage/encryptedStorage';
+import { getRecordFilesDirectory } from '@/services/fileCache/cachePaths';
+import { getServices } from '@/services/Services';
+import { trackStorageWrite } from './createStores';
+import { queryClient } from './queryClient';
+import { getQueuedEdits, saveQueuedEdits } from './useEditQueueStore';
+import { findSnapshot, useRecordCacheStore, useRecordIndexStore } from './useRecordCacheStore';
+
+const RECORDS_DIRECTORY = 'records';
+
+let cacheGeneration = 0;
+
+/** The returned function turns false at sign-out, after which a late response must be dropped. */
+export function createCacheGuard(): () => boolean {
+  const generation = cacheGeneration;
+  const sessionToken = getSessionToken();
+  return () => generation === cacheGeneration && sessionToken === getSessionToken();
+}
+
+function getFileName(recordId: string): string {
+  return `${RECORDS_DIRECTORY}/${recordId}`;
+}
+
+function publishSnapshot({ snapshot, etag }: TaggedSnapshot): void {
+  useRecordCacheStore.setState(({ snapshots, etagByRecordId }) => ({
+    snapshots: [...snapshots.filter(({ id }) => id !== snapshot.id), snapshot].sort(
+      (left, right) =>
+        left.createdAt.localeCompare(right.createdAt) || left.id.localeCompare(right.id)
+    ),
+    etagByRecordId: { ...etagByRecordId, [snapshot.id]: etag },
+  }));
+}
+
+/** An unreadable file is skipped: the other records still open, and the next sync replaces it. */
+export async function loadSnapshot(recordId: string): Promise<void> {
+  const file = await readEncryptedJson<TaggedSnapshot>(getFileName(recordId)).catch(() => null);
+  if (file) {
+    publishSnapshot(file);
+  }
+}
+
+export function markRecordSynced(recordId: string): void {
+  const syncedAt = getServices().clock.now().toISOString();
+  useRecordIndexStore.setState(({ syncedAtByRecordId }) => ({
+    syncedAtByRecordId: { ...syncedAtByRecordId, [recordId]: syncedAt },
+  }));
+}
+
+/** Removes what was derived from a snapshot under wider permissions than `snapshot` has. */
+async function removeDerivedData(recordId: string, snapshot: RecordSnapshot | null): Promise<void> {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(recordId) });
+  await saveQueuedEdits(
+    redactInaccessibleEdits(getQueuedEdits(), recordId, snapshot?.permissions ?? null)
+  );
+  await getServices().fileCache.removePath(getRecordFilesDirectory(recordId));
+}
+
+export async function saveSnapshot(file: TaggedSnapshot): Promise<void> {
+  const { snapshot } = file;
+  const previousSnapshot = findSnapshot(snapshot.id);
+  const isCacheCurrent = createCacheGuard();
+  // Before the new snapshot is stored, so that an interrupted removal is repeated.
+  if (previousSnapshot && isReadAccessReduced(previousSnapshot.permissions, snapshot.permissions)) {
+    await removeDerivedData(snapshot.id, snapshot);
+  }
+  if (isCacheCurrent()) {
+    const fileName = getFileName(snapshot.id);
+    publishSnapshot(file);
+    await trackStorageWrite(RECORDS_DIRECTORY, writeEncryptedJson(fileName, file));
+  }
+}
+
+export async function removeCachedRecord(recordId: string): Promise<void> {
+  useRecordCacheStore.setState(({ snapshots, etagByRecordId }) => ({
+    snapshots: snapshots.filter(({ id }) => id !== recordId),
+    etagByRecordId: { ...etagByRecordId, [recordId]: undefined },
+  }));
+  await removeEncryptedJson(getFileName(recordId));
+  await removeDerivedData(recordId, null);
+  // Last, so that an interrupted removal is repeated.
+  useRecordIndexStore.setState(({ syncedAtByRecordId }) => {
+    const { [recordId]: removedEntry, ...remainingEntries } = syncedAtByRecordId;
+    return { syncedAtByRecordId: remainingEntries };
+  });
+}
+
+/** Enforces the end date of each membership. It needs no network. */
+export async function removeEndedRecords(): Promise<void> {
+  const now = getServices().clock.now();
+  const endedSnapshots = useRecordCacheStore
+    .getState()
+    .snapshots.filter(({ permissions }) => hasAccessEnded(permissions, now));
+  await Promise.all(endedSnapshots.map(({ id }) => removeCachedRecord(id)));
+}
+
+/** For sign-out: removes every cached record and queued edit, and abandons a running sync. */
+export async function clearRecordCache(): Promise<void> {
+  cacheGeneration += 1;
+  useRecordCacheStore.setState(useRecordCacheStore.getInitialState());
+  useRecordIndexStore.setState({ syncedAtByRecordId: {} });
+  await Promise.all([saveQueuedEdits([]), removeEncryptedJson(RECORDS_DIRECTORY)]);
+}

@@ -1,0 +1,51 @@
+import { getItemTitle } from '@kinrelay/shared/records/formatFields';
+import { isListScope, SCOPE_LABELS } from '@kinrelay/shared/records/scopes';
+import { pickChangedFields } from '@kinrelay/shared/sync/fieldDifferences';
+import type { ItemAction } from '@kinrelay/shared/sync/syncSchemas';
+import type { TransactionContext } from '../../database/runInTransaction';
+import { insertAuditEvent } from '../audit/insertAuditEvent';
+import { syncItemReminders } from '../reminders/syncLinkedReminders';
+import { insertItemVersion } from '../sync/itemVersions';
+import { writeItemRow, type ItemWrite } from './itemRows';
+import { notifyOwnerOfEdit, type Editor } from './notifyOwnerOfEdit';
+
+/**
+ * Writes an item with its history entry, audit event, linked reminders and the owner's notice.
+ * Does nothing when no field differs.
+ */
+export async function saveItem(
+  context: TransactionContext,
+  editor: Editor,
+  action: ItemAction,
+  write: ItemWrite
+): Promise<void> {
+  const { recordId, scope, itemId } = write;
+  const previousFields = write.storedItem?.fields ?? {};
+  const fields = write.fields ?? {};
+  const changes = pickChangedFields(previousFields, fields);
+  if (Object.keys(changes.fields).length === 0) {
+    return;
+  }
+
+  const authorId = editor.caller.userId;
+  const itemTitle = getItemTitle(scope, write.fields ?? previousFields);
+  await writeItemRow(context, authorId, write);
+  await insertItemVersion(context, {
+    recordId,
+    scope,
+    itemId,
+    action,
+    authorId,
+    itemTitle,
+    changes,
+  });
+  await insertAuditEvent(context, {
+    recordId,
+    actor: editor.caller,
+    action: `item.${action}`,
+    target: itemId ?? scope,
+    targetLabel: isListScope(scope) ? `${itemTitle} (${SCOPE_LABELS[scope]})` : `“${itemTitle}”`,
+  });
+  await syncItemReminders(context, { recordId, scope, itemId, previousFields, fields });
+  await notifyOwnerOfEdit(context, editor, scope);
+}
