@@ -4,6 +4,7 @@ CREATE TABLE "audit_events" (
 	"record_id" uuid NOT NULL,
 	"actor_id" uuid,
 	"action" text NOT NULL,
+	"kind" text NOT NULL,
 	"target" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"ip" text,
@@ -146,6 +147,18 @@ CREATE TABLE "handoff_rules" (
 	CONSTRAINT "handoff_rules_memberId_trigger_unique" UNIQUE("member_id","trigger")
 );
 --> statement-breakpoint
+CREATE TABLE "record_keys" (
+	"record_id" uuid PRIMARY KEY NOT NULL,
+	"key_version" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wrapped_keys" (
+	"record_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"wrapped_key" text,
+	CONSTRAINT "wrapped_keys_record_id_user_id_pk" PRIMARY KEY("record_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"record_id" uuid NOT NULL,
@@ -157,7 +170,11 @@ CREATE TABLE "members" (
 	"state" text NOT NULL,
 	"invited_at" timestamp (3) with time zone NOT NULL,
 	"confirmed_at" timestamp (3) with time zone,
-	"ends_at" timestamp (3) with time zone
+	"ends_at" timestamp (3) with time zone,
+	"confirmation_requested_at" timestamp (3) with time zone,
+	"key_challenge_hash" text,
+	"key_reminded_at" timestamp (3) with time zone,
+	CONSTRAINT "members_active_has_user" CHECK ("members"."state" <> 'active' OR "members"."user_id" IS NOT NULL)
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -307,6 +324,9 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_users_id_fk" FOREI
 ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letter_archives" ADD CONSTRAINT "letter_archives_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handoff_rules" ADD CONSTRAINT "handoff_rules_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_keys" ADD CONSTRAINT "record_keys_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wrapped_keys" ADD CONSTRAINT "wrapped_keys_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wrapped_keys" ADD CONSTRAINT "wrapped_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -333,7 +353,10 @@ ALTER TABLE "item_versions" ADD CONSTRAINT "item_versions_record_id_care_records
 ALTER TABLE "item_versions" ADD CONSTRAINT "item_versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_copies" ADD CONSTRAINT "record_copies_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_copies" ADD CONSTRAINT "record_copies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "audit_events_record_id_sequence_index" ON "audit_events" USING btree ("record_id","sequence");--> statement-breakpoint
+CREATE INDEX "audit_events_record_id_at_sequence_index" ON "audit_events" USING btree ("record_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "audit_events_record_id_kind_at_sequence_index" ON "audit_events" USING btree ("record_id","kind","at","sequence");--> statement-breakpoint
+CREATE INDEX "audit_events_record_id_actor_id_at_sequence_index" ON "audit_events" USING btree ("record_id","actor_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "audit_events_record_id_actor_id_kind_at_sequence_index" ON "audit_events" USING btree ("record_id","actor_id","kind","at","sequence");--> statement-breakpoint
 CREATE INDEX "one_time_codes_email_purpose_index" ON "one_time_codes" USING btree ("email","purpose");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -342,8 +365,11 @@ CREATE INDEX "documents_record_id_index" ON "documents" USING btree ("record_id"
 CREATE INDEX "documents_next_scan_at_index" ON "documents" USING btree ("next_scan_at") WHERE scan_state = 'pending';--> statement-breakpoint
 CREATE INDEX "stored_files_document_id_index" ON "stored_files" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "letter_archives_record_id_index" ON "letter_archives" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "wrapped_keys_user_id_index" ON "wrapped_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_record_id_index" ON "members" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "members_ends_at_index" ON "members" USING btree ("ends_at") WHERE "members"."state" <> 'revoked';--> statement-breakpoint
+CREATE UNIQUE INDEX "members_email_record_id_index" ON "members" USING btree ("email","record_id") WHERE "members"."state" <> 'revoked';--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_record_id_index" ON "notifications" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id") WHERE read_at IS NULL;--> statement-breakpoint

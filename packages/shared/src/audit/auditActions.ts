@@ -8,8 +8,11 @@ import { RECORD_AUDIT_SENTENCES } from '../records/auditSentences';
 import { REMINDER_AUDIT_SENTENCES } from '../reminders/auditSentences';
 import { SETTINGS_AUDIT_SENTENCES } from '../settings/auditSentences';
 import { STAFF_PLAN_AUDIT_SENTENCES } from '../staffPlans/auditSentences';
+import type { AuditKind } from './auditSchemas';
+import { AUDIT_LOG_AUDIT_SENTENCES } from './auditSentences';
 
 export const AUDIT_SENTENCES = {
+  ...AUDIT_LOG_AUDIT_SENTENCES,
   ...DOCUMENT_AUDIT_SENTENCES,
   ...DRILL_AUDIT_SENTENCES,
   ...EXPORT_AUDIT_SENTENCES,
@@ -23,3 +26,19 @@ export const AUDIT_SENTENCES = {
 };
 
 export type AuditAction = keyof typeof AUDIT_SENTENCES;
+
+/** An action is `<subject>.<verb>`. These verbs mark a read, whichever feature declares it. */
+const READ_ACTION_PATTERN = /[._](viewed|downloaded|exported|printed)/;
+
+export function getAuditKind(action: AuditAction): AuditKind {
+  if (READ_ACTION_PATTERN.test(action)) {
+    return 'read';
+  }
+  if (action in MEMBER_AUDIT_SENTENCES || action in KEY_AUDIT_SENTENCES) {
+    return 'circle';
+  }
+  if (action in HANDOFF_AUDIT_SENTENCES || action in DRILL_AUDIT_SENTENCES) {
+    return 'handoff';
+  }
+  return 'edit';
+}

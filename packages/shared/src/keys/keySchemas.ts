@@ -29,7 +29,7 @@ export const recordKeyStateSchema = z.object({
   wrappedKey: z.string().nullable(),
   /** How many users have a copy, withheld ones included. */
   holderCount: z.int(),
-  /** Listed only for the owner and released successors. */
+  /** Listed only for an owner or released successor who has a copy to deliver. */
   pendingRecipients: z.array(keyRecipientSchema),
 });
 export type RecordKeyState = z.infer<typeof recordKeyStateSchema>;

@@ -12,7 +12,7 @@ interface RecordRead extends Pick<AuditEventInput, 'action' | 'target' | 'target
 /** Audits a view or download, and notifies the owner when the reader is someone else. */
 export async function auditRecordRead(
   context: TransactionContext,
-  { recordId, ownerId, caller }: RecordAccess,
+  { recordId, ownerId, caller }: Pick<RecordAccess, 'recordId' | 'ownerId' | 'caller'>,
   { verbPhrase, ...event }: RecordRead
 ): Promise<void> {
   await insertAuditEvent(context, { ...event, recordId, actor: caller });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AuditAction } from '@kinrelay/shared/audit/auditActions';
+import { getAuditKind, type AuditAction } from '@kinrelay/shared/audit/auditActions';
 import { sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/definePreparedQuery';
 import type { TransactionContext } from '../../database/runInTransaction';
@@ -25,6 +25,7 @@ const getEventInsert = definePreparedQuery((database) =>
       recordId: sql.placeholder('recordId'),
       actorId: sql.placeholder('actorId'),
       action: sql.placeholder('action'),
+      kind: sql.placeholder('kind'),
       target: sql.placeholder('target'),
       at: sql.placeholder('at'),
       ip: sql.placeholder('ip'),
@@ -43,6 +44,7 @@ export async function insertAuditEvent(
     recordId,
     actorId: actor?.userId ?? null,
     action,
+    kind: getAuditKind(action),
     target,
     at: now,
     ip: actor?.ip ?? null,

@@ -1,11 +1,27 @@
-/* eslint-disable -- PLACEHOLDER */
-import type { RecordKeyState } from '@kinrelay/shared/keys/keySchemas';
+import type { KeyRecipient, RecordKeyState } from '@kinrelay/shared/keys/keySchemas';
+import { canReadWholeRecord } from '@kinrelay/shared/members/permissions';
 import type { Dependencies } from '../../dependencies';
 import type { RecordAccess } from '../records/resolveRecordAccess';
+import { listEntitledUsers, type EntitledUser } from './listEntitledUsers';
+
+function listPendingRecipients(entitledUsers: EntitledUser[]): KeyRecipient[] {
+  return entitledUsers.flatMap(
+    ({ userId, displayName, publicKey, wrappedKey, needsConfirmation }) =>
+      publicKey && !wrappedKey ? [{ userId, displayName, publicKey, needsConfirmation }] : []
+  );
+}
 
 export async function getRecordKeyState(
   dependencies: Dependencies,
-  access: RecordAccess
+  { recordId, caller, permissions }: RecordAccess
 ): Promise<RecordKeyState> {
-  return { keyVersion: 0, wrappedKey: null };
+  const entitledUsers = await listEntitledUsers(dependencies, recordId, dependencies.clock.now());
+  const wrappedKey = entitledUsers.find(({ userId }) => userId === caller.userId)?.wrappedKey;
+  return {
+    keyVersion: entitledUsers[0]?.keyVersion ?? 0,
+    wrappedKey: permissions.canReadSensitive && wrappedKey ? wrappedKey : null,
+    holderCount: entitledUsers.filter((user) => user.wrappedKey).length,
+    pendingRecipients:
+      canReadWholeRecord(permissions) && wrappedKey ? listPendingRecipients(entitledUsers) : [],
+  };
 }
