@@ -1,2 +1,5 @@
-/* eslint-disable -- PLACEHOLDER */
-export class FakePdfViewer {}
+import { View } from 'react-native';
+
+export class FakePdfViewer {
+  View = ({ label, ...viewProps }) => <View aria-label={label} {...viewProps} />;
+}

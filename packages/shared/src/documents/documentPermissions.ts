@@ -1,10 +1,12 @@
 import { canReadAnyField } from '../members/filterRecordContent';
 import {
+  canEditScope,
   canReadScope,
   canReadWholeRecord,
   hasWriteGrant,
   type Permissions,
 } from '../members/permissions';
+import { RECORD_SCOPES, type RecordScope } from '../records/scopes';
 import type { DocumentCategory, VaultDocument } from './documentSchemas';
 
 /** A picture of a card or a letter shows the numbers that sensitive fields protect. */
@@ -51,4 +53,9 @@ export function canWriteDocument(
     canReadCategory(permissions, category) &&
     (sectionKey ? hasWriteGrant(permissions, sectionKey) : permissions.role === 'owner')
   );
+}
+
+/** Lists the parts of the record to which the user may link a document. */
+export function listLinkableScopes(permissions: Permissions): RecordScope[] {
+  return RECORD_SCOPES.filter((scope) => canEditScope(permissions, scope));
 }

@@ -11,6 +11,10 @@ export const DOCUMENT_ERROR_MESSAGES = {
     'This file is locked with a password, so it can’t be checked for viruses and was removed. Open it, choose Print, save it as a PDF, and add that unlocked copy.',
   file_too_complex:
     'This file has too much packed inside, so it can’t be checked for viruses and was removed. Save it as a PDF or in smaller parts, and add it again.',
+  file_unreadable: 'This file could not be read. Save it to this phone, then add it again.',
+  camera_denied: 'Kinrelay is not allowed to use the camera. You can add a file instead.',
+  camera_unavailable: 'The camera is not available. You can add a file instead.',
+  photo_library_denied: 'Kinrelay is not allowed to see your photos. You can add a file instead.',
   photo_unreadable: 'This file is not a picture that can be shown. Choose another photo.',
   upload_incomplete: 'The upload was interrupted. It will be tried again.',
   storage_limit_reached: ({ usedBytes, remainingBytes }) =>

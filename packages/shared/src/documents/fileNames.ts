@@ -6,8 +6,11 @@ export function splitFileName(fileName: string): { baseName: string; extension: 
   return { baseName, extension };
 }
 
-/** Returns a name that is one valid path segment on iOS, Android, Windows and in a zip archive. */
+/**
+ * Returns a name that is one valid path segment on iOS, Android, Windows and in a zip archive.
+ * "%" is replaced too, because the iOS PDF viewer decodes a path twice.
+ */
 export function sanitizeFileName(fileName: string): string {
-  const { baseName, extension } = splitFileName(fileName.replace(/^\.|[/\\:*?"<>|\p{Cc}]/gu, '_'));
+  const { baseName, extension } = splitFileName(fileName.replace(/^\.|[/\\:*?"<>|%\p{Cc}]/gu, '_'));
   return [...baseName].slice(0, MAX_BASE_NAME_CODE_POINTS).join('') + extension;
 }

@@ -1,4 +1,24 @@
-/* eslint-disable -- PLACEHOLDER */
-import type { DocumentPicker } from '@/services/documentPicker/DocumentPicker';
+import type { DocumentPicker, PickedFile } from '@/services/documentPicker/DocumentPicker';
 
-export const browserDocumentPicker = {} as DocumentPicker;
+export function openFileChooser(options: {
+  accept?: string;
+  multiple?: boolean;
+}): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
+  return new Promise((resolve) => {
+    input.oncancel = () => resolve([]);
+    input.onchange = () =>
+      resolve(
+        Array.from(input.files ?? [], (file) => ({
+          uri: URL.createObjectURL(file),
+          fileName: file.name,
+          sizeBytes: file.size,
+        }))
+      );
+    input.click();
+  });
+}
+
+export const browserDocumentPicker: DocumentPicker = {
+  pickFiles: ({ allowsMultiple }) => openFileChooser({ multiple: allowsMultiple }),
+};

@@ -1,4 +1,7 @@
-/* eslint-disable -- PLACEHOLDER */
 import type { PdfViewer } from '@/services/pdfViewer/PdfViewer';
 
-export const browserPdfViewer = {} as PdfViewer;
+export const browserPdfViewer: PdfViewer = {
+  View: ({ uri, label }) => (
+    <iframe src={`${uri}#toolbar=0&view=FitH`} title={label} style={{ flex: 1, border: 0 }} />
+  ),
+};

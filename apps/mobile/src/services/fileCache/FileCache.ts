@@ -21,7 +21,7 @@ export interface FileCache {
   listDirectory(directoryPath: string): Promise<string[]>;
   /** Removes a file or a whole directory. Succeeds when it does not exist. */
   removePath(path: string): Promise<void>;
-  /** Copies a file that a picker returned. */
+  /** Stores a file that a picker returned. `sourceUri` may no longer exist afterwards. */
   importFile(sourceUri: string, path: string): Promise<void>;
   /** Streams to disk. `path` exists only after a complete response with status 200. */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;

@@ -7,10 +7,13 @@ import {
   moveFile,
   readdir,
   readFile,
+  TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import type { FileCache } from './FileCache';
+import type { DownloadRequest, DownloadResult, FileCache } from './FileCache';
+
+const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 function getAbsolutePath(path: string): string {
   return `${DocumentDirectoryPath}/vault/${path}`;
@@ -41,6 +44,35 @@ async function commitPartialFile(absolutePath: string): Promise<void> {
   }
   await moveFile(`${absolutePath}.partial`, absolutePath);
   await removeIfPresent(previousPath);
+}
+
+/** The library strips `file://` from a URI but does not decode the rest. */
+function toSourcePath(uri: string): string {
+  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+}
+
+/** On iOS `/var` is a link to `/private/var`, and the pickers return either form. */
+function isTemporaryPath(path: string): boolean {
+  const removeLinkPrefix = (text: string): string => text.replace(/^\/private\//, '/');
+  return removeLinkPrefix(path).startsWith(removeLinkPrefix(TemporaryDirectoryPath));
+}
+
+function downloadToFile(
+  { url, headers }: DownloadRequest,
+  toFile: string
+): Promise<DownloadResult> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl: url,
+      toFile,
+      headers,
+      cacheable: false,
+      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+      readTimeout: DOWNLOAD_TIMEOUT_MS,
+      // When iOS could resume an interrupted download, the library's promise never settles.
+      resumable: () => reject(new Error('The download was interrupted')),
+    }).promise.then(({ statusCode, body }) => resolve({ statusCode, errorBody: body }), reject);
+  });
 }
 
 export const nativeFileCache: FileCache = {
@@ -78,24 +110,23 @@ export const nativeFileCache: FileCache = {
   async importFile(sourceUri, path) {
     const absolutePath = getAbsolutePath(path);
     await createParentDirectory(absolutePath);
-    await copyFile(sourceUri, absolutePath);
+    const sourcePath = toSourcePath(sourceUri);
+    await removeIfPresent(absolutePath);
+    // A picker's temporary copy would outlive sign-out. Any other source is the user's own file.
+    const transferFile = isTemporaryPath(sourcePath) ? moveFile : copyFile;
+    await transferFile(sourcePath, absolutePath);
   },
 
-  async downloadFile({ url, headers, path }) {
-    const absolutePath = getAbsolutePath(path);
+  async downloadFile(request) {
+    const absolutePath = getAbsolutePath(request.path);
     const toFile = `${absolutePath}.partial`;
     await createParentDirectory(absolutePath);
     try {
-      const { statusCode, body } = await downloadFile({
-        fromUrl: url,
-        toFile,
-        headers,
-        cacheable: false,
-      }).promise;
-      if (statusCode === 200) {
+      const result = await downloadToFile(request, toFile);
+      if (result.statusCode === 200) {
         await commitPartialFile(absolutePath);
       }
-      return { statusCode, errorBody: body };
+      return result;
     } finally {
       await removeIfPresent(toFile);
     }
