@@ -1,0 +1,71 @@
+import {
+  useFocusEffect,
+  useIsFocused,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Screen } from '@/components/ui/Screen';
+import { getServices } from '@/services/Services';
+import {
+  DocumentLoader,
+  type DocumentParams,
+  type LoadedDocumentProps,
+} from '../components/DocumentLoader';
+import { DocumentViewer } from '../components/DocumentViewer';
+import { getOriginalFile, loadDocumentFile, setKeptOnPhone } from '../store/documentCache';
+
+function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
+  const navigation = useNavigation();
+  // The details screen can remove the cached file, so the viewer loads it afresh on return.
+  const isFocused = useIsFocused();
+  const sharing = useMutation({
+    mutationFn: async () => {
+      const uri = await loadDocumentFile(getOriginalFile(record.id, document));
+      await getServices().shareSheet.shareFile({
+        uri,
+        fileName: document.fileName,
+        mime: document.mime,
+      });
+    },
+  });
+
+  useFocusEffect(useCallback(() => setKeptOnPhone(document.id, true), [document.id]));
+
+  return (
+    <Screen
+      title={document.title}
+      isScrollable={false}
+      headerAction={
+        <Button
+          label="Details"
+          variant="text"
+          isCompact
+          onPress={() =>
+            navigation.navigate('DocumentDetails', { recordId: record.id, documentId: document.id })
+          }
+        />
+      }
+      footer={
+        <>
+          <ErrorNotice error={sharing.error} />
+          <Button
+            label="Share or print"
+            icon="export-variant"
+            isLoading={sharing.isPending}
+            onPress={sharing.mutate}
+          />
+        </>
+      }
+    >
+      {isFocused && <DocumentViewer recordId={record.id} document={document} />}
+    </Screen>
+  );
+}
+
+export function DocumentPreviewScreen({ route }: StaticScreenProps<DocumentParams>): ReactNode {
+  return <DocumentLoader {...route.params} component={DocumentPreview} />;
+}

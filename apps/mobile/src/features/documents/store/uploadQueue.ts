@@ -1,0 +1,72 @@
+import { CodedError } from '@kinrelay/shared/common/CodedError';
+import { MAX_DOCUMENT_NAME_LENGTH } from '@kinrelay/shared/documents/documentSchemas';
+import { sanitizeFileName } from '@kinrelay/shared/documents/fileNames';
+import { createId } from '@/services/createId';
+import type { PickedFile } from '@/services/documentPicker/DocumentPicker';
+import { waitForPendingWrites } from '@/services/encryptedStorage/encryptedStorage';
+import { USER_FILES_DIRECTORY } from '@/services/fileCache/cachePaths';
+import { getServices } from '@/services/Services';
+import { findSnapshot, useRecordIndexStore } from '@/store/useRecordCacheStore';
+import {
+  getQueuedUploads,
+  useUploadQueueStore,
+  type QueuedUpload,
+} from '@/store/useUploadQueueStore';
+
+function getUploadDirectory(uploadId: string): string {
+  return `${USER_FILES_DIRECTORY}/uploads/${uploadId}`;
+}
+
+export function getUploadPath({ id, metadata }: Omit<QueuedUpload, 'status'>): string {
+  return `${getUploadDirectory(id)}/${sanitizeFileName(metadata.fileName)}`;
+}
+
+/** Resolves when the file and its queue entry are on disk. `DocumentRuntime` then sends it. */
+export async function enqueueUpload(
+  file: PickedFile,
+  fields: Omit<QueuedUpload['metadata'], 'fileName'>
+): Promise<void> {
+  const upload: QueuedUpload = {
+    id: createId(),
+    metadata: { ...fields, fileName: file.fileName.slice(-MAX_DOCUMENT_NAME_LENGTH) },
+    status: { state: 'waiting', failureCount: 0 },
+  };
+  try {
+    await getServices().fileCache.importFile(file.uri, getUploadPath(upload));
+  } catch {
+    await removeUpload(upload.id);
+    throw new CodedError('file_unreadable', `importFile failed for upload ${upload.id}`);
+  }
+  useUploadQueueStore.setState(({ uploads }) => ({ uploads: [...uploads, upload] }));
+  await waitForPendingWrites();
+}
+
+/** Aborts the upload if it is being sent, and deletes the phone's copy of the file. */
+export async function removeUpload(uploadId: string): Promise<void> {
+  useUploadQueueStore.setState(({ uploads }) => ({
+    uploads: uploads.filter(({ id }) => id !== uploadId),
+  }));
+  await getServices().fileCache.removePath(getUploadDirectory(uploadId));
+}
+
+/** The copy is kept during the scan, because until then it is the only way to show a new photo. */
+function isUploadObsolete({ id, metadata, status }: QueuedUpload): boolean {
+  const snapshot = findSnapshot(metadata.recordId);
+  if (!snapshot) {
+    return !(metadata.recordId in useRecordIndexStore.getState().syncedAtByRecordId);
+  }
+  return (
+    status.state === 'acknowledged' &&
+    snapshot.revision >= status.revision &&
+    snapshot.documents.find((document) => document.id === id)?.scanState !== 'pending'
+  );
+}
+
+/** Removes the uploads that have been scanned, and those of records that are no longer shared. */
+export async function removeObsoleteUploads(): Promise<void> {
+  await Promise.all(
+    getQueuedUploads()
+      .filter(isUploadObsolete)
+      .map(({ id }) => removeUpload(id))
+  );
+}
