@@ -305,7 +305,7 @@ CREATE TABLE "record_copies" (
 	"record_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"permissions_hash" text NOT NULL,
-	"viewed_at" timestamp (3) with time zone NOT NULL,
+	"downloaded_at" timestamp (3) with time zone NOT NULL,
 	"synced_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "record_copies_record_id_user_id_pk" PRIMARY KEY("record_id","user_id")
 );

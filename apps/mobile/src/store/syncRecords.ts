@@ -8,6 +8,7 @@ import {
   removeCachedRecord,
   saveSnapshot,
 } from './recordCache';
+import { sendUnreportedViews } from './recordViews';
 import { sendQueuedEdits } from './sendQueuedEdits';
 import { getQueuedEdits, saveQueuedEdits } from './useEditQueueStore';
 import { findSnapshot, useRecordCacheStore, useRecordIndexStore } from './useRecordCacheStore';
@@ -83,7 +84,7 @@ const refreshRecordCache = createSerialRunner(async () => {
  */
 export async function syncRecords(): Promise<void> {
   await sendQueuedEdits();
-  await refreshRecordCache();
+  await Promise.all([refreshRecordCache(), sendUnreportedViews()]);
 }
 
 /** `syncRecords` for one record. Never rejects: the next full sync repeats a failed refresh. */

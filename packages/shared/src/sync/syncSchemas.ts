@@ -1,9 +1,13 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../common/dates';
 import { idSchema, timestampSchema } from '../common/schemas';
 import type { FieldValues } from '../records/fieldDeclarations';
 import { RECORD_SCOPES } from '../records/scopes';
 
 export const MAX_VIEWS_PER_REPORT = 100;
+/** The screens of one record that a member opens within this time count as one view. */
+export const VIEW_DURATION_MS = 5 * MINUTE_MS;
+
 export const ITEM_ACTIONS = ['created', 'updated', 'deleted', 'restored'] as const;
 export type ItemAction = (typeof ITEM_ACTIONS)[number];
 

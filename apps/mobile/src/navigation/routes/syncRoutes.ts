@@ -1,4 +1,6 @@
 import type { RecordScope } from '@kinrelay/shared/records/scopes';
+import { ItemHistoryScreen } from '@/features/sync/screens/ItemHistoryScreen';
+import { SyncStatusScreen } from '@/features/sync/screens/SyncStatusScreen';
 import type { RouteTable } from '../RouteTable';
 
 export type SyncParamList = {
@@ -6,5 +8,7 @@ export type SyncParamList = {
   ItemHistory: { recordId: string; scope: RecordScope; itemId?: string };
 };
 
-// PLACEHOLDER
-export const SYNC_ROUTES: RouteTable<SyncParamList> = {};
+export const SYNC_ROUTES: RouteTable<SyncParamList> = {
+  SyncStatus: { component: SyncStatusScreen, path: 'sync' },
+  ItemHistory: { component: ItemHistoryScreen, path: 'records/:recordId/history/:scope/:itemId?' },
+};

@@ -5,10 +5,12 @@ import type { TransactionContext } from '../../database/runInTransaction';
 import { ConflictError } from '../../http/errors';
 import { findItemDeletion } from '../sync/itemVersions';
 import { assertItemValid, assertSensitiveChangesAllowed } from './itemAssertions';
+import { findStoredItem } from './itemRows';
 import { isCurrentItem, updateNoneKnownScopes } from './noneKnown';
 import type { RecordAccess } from './resolveRecordAccess';
 import { saveItem } from './saveItem';
 import { LIST_TABLES } from './tables';
+import { updateItem } from './updateItem';
 
 export const MAX_LIST_ITEM_COUNT = 200;
 
@@ -26,6 +28,17 @@ export async function createItem(
 ): Promise<void> {
   const { recordId, permissions } = access;
   const key = { recordId, scope, itemId };
+  if (await findStoredItem(context, key)) {
+    // Two people restored the item. The values in which they differ are conflicts.
+    return updateItem(context, access, {
+      type: 'updateItem',
+      scope,
+      itemId,
+      baseFields: {},
+      fields: givenFields,
+    });
+  }
+
   const deletion = await findItemDeletion(context, key);
   const baseFields = deletion?.baseFields ?? {};
   const fields = { ...baseFields, ...givenFields };

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
+import { isViewAudited } from '@kinrelay/shared/sync/isViewAudited';
 import type { Dependencies } from '../../dependencies';
 import { auditSnapshotRead } from '../sync/auditSnapshotRead';
 import { getRecordSnapshot } from './getRecordSnapshot';
@@ -26,8 +27,7 @@ export async function readRecord(
   }
 
   const snapshot = await getRecordSnapshot(dependencies, access);
-  const isNameOnly = permissions.grants.length === 0;
-  if (permissions.role !== 'owner' && !isNameOnly) {
+  if (isViewAudited(permissions)) {
     const hasCachedCopy = ifNoneMatch.includes(permissionsHash);
     await auditSnapshotRead(dependencies, access, { permissionsHash, hasCachedCopy });
   }

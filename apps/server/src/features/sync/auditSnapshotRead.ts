@@ -40,7 +40,7 @@ export function auditSnapshotRead(
         target: recordId,
         verbPhrase: 'viewed',
       });
-      const values = { permissionsHash, viewedAt: now, syncedAt: now };
+      const values = { permissionsHash, downloadedAt: now, syncedAt: now };
       await database
         .insert(recordCopies)
         .values({ recordId, userId: caller.userId, ...values })

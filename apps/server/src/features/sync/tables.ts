@@ -46,9 +46,9 @@ export const recordCopies = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     permissionsHash: text().notNull(),
-    /** The latest audited `record.viewed`. */
-    viewedAt: timestampColumn().notNull(),
-    /** The latest audited `record.viewed` or `record.synced` of a snapshot request. */
+    /** When the member last received a new copy. */
+    downloadedAt: timestampColumn().notNull(),
+    /** When a new copy or a refresh was last audited. */
     syncedAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.recordId, table.userId] }), index().on(table.userId)]

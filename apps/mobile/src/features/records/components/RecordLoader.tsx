@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useRecordViewReport } from '@/features/sync/hooks/useRecordViewReport';
 import { useRecord } from '@/store/recordSelectors';
 import { syncRecords } from '@/store/syncRecords';
 import { useRecordCacheStore } from '@/store/useRecordCacheStore';
@@ -21,6 +22,7 @@ export function RecordLoader({ recordId, title, children }: RecordLoaderProps): 
   const record = useRecord(recordId);
   const status = useRecordCacheStore((state) => state.status);
   const error = useRecordCacheStore((state) => state.error);
+  useRecordViewReport(record);
   if (record) {
     return children(record);
   }

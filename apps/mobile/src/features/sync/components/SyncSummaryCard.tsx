@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { formatChangeCount } from '../formatChangeCount';
+import { useSyncAlert, type SyncSummary } from '../hooks/useSyncAlert';
+
+interface SyncSummaryCardProps {
+  pendingCount: number;
+}
+
+function getQueueSummary(pendingCount: number): SyncSummary {
+  if (pendingCount === 0) {
+    return {
+      tone: 'success',
+      icon: 'cloud-check-outline',
+      title: 'All changes are synced',
+      explanation: 'The records on this phone also open with no signal.',
+    };
+  }
+  return {
+    tone: 'warning',
+    icon: 'cloud-upload-outline',
+    title: `${formatChangeCount(pendingCount, 'is', 'are')} waiting`,
+    explanation: 'Changes are saved on this phone and sent automatically.',
+  };
+}
+
+export function SyncSummaryCard({ pendingCount }: SyncSummaryCardProps): ReactNode {
+  const { tone, icon, title, explanation } = useSyncAlert() ?? getQueueSummary(pendingCount);
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={icon} tone={tone} size={48} />
+        <Stack gap="xxs" isFlexible>
+          <AppText variant="cardTitle" isHeading>
+            {title}
+          </AppText>
+          <AppText variant="secondary">{explanation}</AppText>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

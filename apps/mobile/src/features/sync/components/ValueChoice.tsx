@@ -1,0 +1,66 @@
+import { isSensitiveField, type FieldValue } from '@kinrelay/shared/records/fieldDeclarations';
+import { formatFieldValue } from '@kinrelay/shared/records/formatFields';
+import type { ChangeAuthor } from '@kinrelay/shared/sync/editConflicts';
+import { findFieldDeclaration } from '@kinrelay/shared/sync/fieldDifferences';
+import type { ConflictChoice, FieldConflict } from '@kinrelay/shared/sync/mergeFields';
+import type { ReactNode } from 'react';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { formatAuthor } from '../formatAuthor';
+import { FieldValueText, type ItemReference } from './FieldValueText';
+
+const CURRENT_LABEL = 'The saved one';
+const EDITED_LABEL = 'Yours';
+
+interface ValueChoiceProps {
+  item: ItemReference;
+  label: string;
+  conflict: FieldConflict & ChangeAuthor;
+  editedByName: string;
+  choice: ConflictChoice | undefined;
+  onChange: (choice: ConflictChoice) => void;
+}
+
+export function ValueChoice({
+  item,
+  label,
+  conflict,
+  editedByName,
+  choice,
+  onChange,
+}: ValueChoiceProps): ReactNode {
+  const { currentValue, editedValue } = conflict;
+  const declaration = findFieldDeclaration(item.scope, conflict);
+  // A radio button cannot contain a reveal button, so sensitive values stand under the choice.
+  const isSensitive = declaration && isSensitiveField(declaration);
+  const formatValue = (value: FieldValue): string =>
+    (declaration && formatFieldValue(declaration, value)) || 'Removed';
+
+  return (
+    <>
+      <ChoiceGroup<ConflictChoice>
+        label={label}
+        help="This was changed twice. Which one is right?"
+        options={[
+          {
+            value: 'current',
+            label: isSensitive ? CURRENT_LABEL : formatValue(currentValue),
+            description: `In the record now. Saved by ${formatAuthor(conflict)}.`,
+          },
+          {
+            value: 'edited',
+            label: isSensitive ? EDITED_LABEL : formatValue(editedValue),
+            description: `Entered on this phone by ${editedByName}.`,
+          },
+        ]}
+        value={choice}
+        onChange={onChange}
+      />
+      {isSensitive && (
+        <>
+          <FieldValueText item={item} path={conflict} label={CURRENT_LABEL} value={currentValue} />
+          <FieldValueText item={item} path={conflict} label={EDITED_LABEL} value={editedValue} />
+        </>
+      )}
+    </>
+  );
+}
