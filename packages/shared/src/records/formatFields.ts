@@ -126,3 +126,7 @@ export function getItemSummary(scope: ListScope, fields: FieldValues): string {
     .filter((text) => text !== title)
     .join(' · ');
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

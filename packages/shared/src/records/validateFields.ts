@@ -96,3 +96,8 @@ export function validateFields(scope: RecordScope, fields: FieldValues): FieldEr
     ...schemaErrors,
   };
 }
+
+/** Returns the top-level field keys that have an error at or below them. */
+export function listInvalidKeys(errors: FieldErrors): string[] {
+  return [...new Set(Object.keys(errors).map((path) => path.replace(/\..*/, '')))];
+}

@@ -71,8 +71,9 @@ export const MEDICATION_FIELDS = {
   taperSteps: {
     type: 'group',
     label: 'Taper steps',
+    isRequired: true,
     help: 'Add each step as the prescriber wrote it.',
-    rowLabel: 'step',
+    rowLabel: 'taper step',
     fields: {
       startsOn: { type: 'date', label: 'First day', isRequired: true },
       endsOn: { type: 'date', label: 'Last day', isRequired: true },
@@ -99,7 +100,12 @@ export const MEDICATION_FIELDS = {
   },
   prescriber: { type: 'text', label: 'Prescriber', isOnEmergencySheet: true },
   refillDue: { type: 'date', label: 'Refill due', reminder: { type: 'refill', leadDays: 7 } },
-  isStopped: { type: 'boolean', label: 'Has it been stopped?', ...ON_SHEET_AND_STAFF_PLAN },
+  isStopped: {
+    type: 'boolean',
+    label: 'Has it been stopped?',
+    help: 'A stopped medication stays in the record, with its date and reason.',
+    ...ON_SHEET_AND_STAFF_PLAN,
+  },
   stoppedOn: { type: 'date', label: 'Date stopped', appliesWhen: WHEN_STOPPED },
   stopReason: { type: 'text', label: 'Why it was stopped', appliesWhen: WHEN_STOPPED },
 } as const satisfies FieldDeclarations;

@@ -4,12 +4,14 @@ export const BEHAVIOR_FIELDS = {
   baselineBehavior: {
     type: 'longText',
     label: 'What an ordinary good day looks like',
+    help: 'This helps someone new tell a hard day from a usual one.',
     isCoreField: true,
     isInStaffPlan: true,
   },
   selfRegulationBehaviors: {
     type: 'longText',
     label: 'Harmless habits to leave alone',
+    help: 'Such as rocking, humming or pacing.',
     isInStaffPlan: true,
   },
   sensorySensitivities: {
@@ -26,12 +28,14 @@ export const BEHAVIOR_FIELDS = {
   distressTriggers: {
     type: 'longText',
     label: 'What upsets them',
+    help: 'Places, words, changes or waits that are hard.',
     isCoreField: true,
     isInStaffPlan: true,
   },
   deescalationSteps: {
     type: 'longText',
     label: 'What helps them calm down',
+    help: 'Put what works best first.',
     isCoreField: true,
     isOnEmergencySheet: true,
     isInStaffPlan: true,
@@ -44,13 +48,14 @@ export const BEHAVIOR_FIELDS = {
   medicalCauses: {
     type: 'longText',
     label: 'Health problems that have looked like behavior',
+    help: 'Such as toothache, constipation or an ear infection.',
     isOnEmergencySheet: true,
     isInStaffPlan: true,
   },
   behaviorResponses: {
     type: 'group',
     label: 'Hard moments and what to do',
-    rowLabel: 'item',
+    rowLabel: 'hard moment',
     fields: {
       description: { type: 'text', label: 'What happens' },
       warningSigns: { type: 'longText', label: 'What you notice first' },
@@ -68,12 +73,14 @@ export const BEHAVIOR_FIELDS = {
   responderInstructions: {
     type: 'longText',
     label: 'What police and paramedics should know',
+    help: 'For example: may not follow commands, or may run from sirens.',
     isOnEmergencySheet: true,
     isInStaffPlan: true,
   },
   prohibitedInterventions: {
     type: 'longText',
     label: 'Things no one should ever do',
+    help: 'Such as holding them down or taking away their device.',
     isOnEmergencySheet: true,
     isInStaffPlan: true,
   },
@@ -81,7 +88,7 @@ export const BEHAVIOR_FIELDS = {
   crisisPhone: { type: 'phone', label: 'Crisis number', isInStaffPlan: true },
   supportPlanReviewOn: {
     type: 'date',
-    label: 'Next review of that plan',
+    label: 'Next review of their behavior support plan',
     reminder: { type: 'renewal', leadDays: 30 },
   },
 } as const satisfies FieldDeclarations;

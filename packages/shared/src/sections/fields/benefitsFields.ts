@@ -4,25 +4,27 @@ export const BENEFITS_FIELDS = {
   benefitStatus: {
     type: 'enum',
     label: 'Do they get any benefits?',
-    options: { receiving: 'Receiving', applied: 'Applied', none: 'None' },
+    help: 'Such as SSI, a Medicaid waiver or food assistance.',
+    options: { receiving: 'Yes, receiving', applied: 'Applied and waiting', none: 'No' },
     isCoreField: true,
   },
   programs: {
     type: 'group',
-    label: "Benefits (Medicaid's number and renewal date come from Coverage)",
-    rowLabel: 'item',
+    label: 'Benefits',
+    help: 'Their Medicaid number and renewal date belong in Insurance and Medicaid.',
+    rowLabel: 'benefit',
     fields: {
       programType: {
         type: 'enum',
         label: 'Benefit',
         options: {
-          ssi: 'Ssi',
-          ssdi: 'Ssdi',
-          childhood_disability: 'Childhood disability',
+          ssi: 'SSI',
+          ssdi: 'SSDI',
+          childhood_disability: 'Childhood disability benefits (DAC)',
           medicaid_waiver: 'Medicaid waiver',
-          snap: 'Snap',
-          housing: 'Housing',
-          veterans: 'Veterans',
+          snap: 'Food assistance (SNAP)',
+          housing: 'Housing assistance',
+          veterans: 'Veterans benefits',
           state_supplement: 'State supplement',
           other: 'Other',
         },
@@ -32,9 +34,9 @@ export const BENEFITS_FIELDS = {
         type: 'enum',
         label: 'Where it stands',
         options: {
-          active: 'Active',
+          active: 'Receiving',
           applied: 'Applied',
-          waitlisted: 'Waitlisted',
+          waitlisted: 'On a waiting list',
           appealing: 'Appealing',
           suspended: 'Suspended',
           ended: 'Ended',
@@ -48,6 +50,7 @@ export const BENEFITS_FIELDS = {
       recertificationDueOn: {
         type: 'date',
         label: 'Renew by',
+        help: 'Letters call this re-certification or redetermination.',
         reminder: { type: 'recert', leadDays: 60 },
       },
       responseDueOn: {
@@ -67,11 +70,11 @@ export const BENEFITS_FIELDS = {
     isSensitive: true,
   },
   caseManagerName: { type: 'text', label: 'Case manager' },
-  caseManagerPhone: { type: 'phone', label: "Case manager's phone" },
+  caseManagerPhone: { type: 'phone', label: 'Case manager’s phone' },
   waiverServices: {
     type: 'group',
     label: 'Services the waiver pays for',
-    rowLabel: 'item',
+    rowLabel: 'service',
     fields: {
       name: { type: 'text', label: 'Service and provider' },
       authorizedHours: { type: 'text', label: 'Approved hours' },
@@ -94,8 +97,9 @@ export const BENEFITS_FIELDS = {
   payeeName: {
     type: 'text',
     label: 'Who receives their Social Security money (representative payee)',
+    help: 'Social Security appoints this person.',
   },
-  payeePhone: { type: 'phone', label: "Payee's phone" },
+  payeePhone: { type: 'phone', label: 'Payee’s phone' },
   proposedSuccessorPayee: { type: 'text', label: 'Who we hope will apply to do that next' },
   payeeBankName: { type: 'text', label: 'Bank it goes to' },
   payeeAccountNumber: { type: 'text', label: 'Account number', isSensitive: true },
@@ -107,9 +111,11 @@ export const BENEFITS_FIELDS = {
   disabilityOnsetEvidence: {
     type: 'longText',
     label: 'Where to find proof the disability began in childhood',
+    help: 'Old evaluations and school records are often asked for years later.',
   },
   resourceLimitNotes: {
     type: 'longText',
     label: 'What we were told about savings and income limits',
+    help: 'Include who told you, and when.',
   },
 } as const satisfies FieldDeclarations;

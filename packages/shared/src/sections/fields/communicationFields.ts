@@ -5,13 +5,13 @@ export const COMMUNICATION_FIELDS = {
     type: 'enum',
     label: 'Main way they communicate',
     options: {
-      speech: 'Speech',
-      limited_speech: 'Limited speech',
+      speech: 'Speaking',
+      limited_speech: 'A few words or phrases',
       sign_language: 'Sign language',
-      aac_device: 'Aac device',
+      aac_device: 'Speech device or app (AAC)',
       pictures: 'Pictures',
-      gestures: 'Gestures',
-      writing: 'Writing',
+      gestures: 'Gestures and sounds',
+      writing: 'Writing or typing',
       other: 'Other',
     },
     isCoreField: true,
@@ -32,6 +32,7 @@ export const COMMUNICATION_FIELDS = {
   receptiveCommunication: {
     type: 'longText',
     label: 'What they understand, and how to talk with them',
+    help: 'For example: short sentences, then wait ten seconds.',
     isCoreField: true,
     isOnEmergencySheet: true,
     isInStaffPlan: true,
@@ -39,6 +40,7 @@ export const COMMUNICATION_FIELDS = {
   yesNoSignals: {
     type: 'longText',
     label: 'How they show yes and no',
+    help: 'Say so if “yes” does not always mean yes.',
     isCoreField: true,
     isOnEmergencySheet: true,
     isInStaffPlan: true,
@@ -46,6 +48,7 @@ export const COMMUNICATION_FIELDS = {
   painIndicators: {
     type: 'longText',
     label: 'How you can tell they hurt',
+    help: 'Pain can look like silence, laughing or hitting. Doctors will rely on this.',
     isCoreField: true,
     isOnEmergencySheet: true,
     isInStaffPlan: true,
@@ -53,13 +56,15 @@ export const COMMUNICATION_FIELDS = {
   illnessIndicators: {
     type: 'longText',
     label: 'Early signs they are getting sick',
+    help: 'The small changes you notice before anyone else does.',
     isOnEmergencySheet: true,
     isInStaffPlan: true,
   },
   communicationSignals: {
     type: 'group',
     label: 'Their own words, sounds and gestures',
-    rowLabel: 'item',
+    help: 'A small dictionary for someone who has just met them.',
+    rowLabel: 'word or gesture',
     fields: {
       observedSignal: { type: 'text', label: 'What you see or hear' },
       interpretation: { type: 'text', label: 'What it usually means' },
@@ -70,7 +75,7 @@ export const COMMUNICATION_FIELDS = {
   communicationAids: {
     type: 'group',
     label: 'Devices and tools they talk with',
-    rowLabel: 'item',
+    rowLabel: 'device',
     fields: {
       name: { type: 'text', label: 'Device or app' },
       usageInstructions: { type: 'longText', label: 'Where it is, and how to charge and use it' },
@@ -82,6 +87,7 @@ export const COMMUNICATION_FIELDS = {
   hearingVisionNotes: {
     type: 'longText',
     label: 'Hearing and eyesight',
+    help: 'Include glasses, hearing aids and their better side.',
     isOnEmergencySheet: true,
     isInStaffPlan: true,
   },

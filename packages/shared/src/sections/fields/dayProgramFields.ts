@@ -5,29 +5,29 @@ export const DAY_PROGRAM_FIELDS = {
     type: 'enum',
     label: 'Do they have a program or job?',
     options: {
-      attending: 'Attending',
-      waitlisted: 'Waitlisted',
-      searching: 'Searching',
-      none: 'None',
+      attending: 'Yes, attending',
+      waitlisted: 'On a waiting list',
+      searching: 'Still looking',
+      none: 'No',
     },
     isCoreField: true,
   },
   programs: {
     type: 'group',
     label: 'Programs, jobs and volunteering',
-    rowLabel: 'item',
+    rowLabel: 'program',
     fields: {
       name: { type: 'text', label: 'Name' },
       programType: {
         type: 'enum',
         label: 'Kind',
         options: {
-          day_habilitation: 'Day habilitation',
+          day_habilitation: 'Day program',
           adult_day_health: 'Adult day health',
-          supported_employment: 'Supported employment',
-          employment: 'Employment',
+          supported_employment: 'Job with a coach',
+          employment: 'Job',
           volunteering: 'Volunteering',
-          recreation: 'Recreation',
+          recreation: 'Sport or club',
           other: 'Other',
         },
       },
@@ -53,7 +53,7 @@ export const DAY_PROGRAM_FIELDS = {
   transportArrangements: {
     type: 'group',
     label: 'Rides',
-    rowLabel: 'item',
+    rowLabel: 'ride',
     fields: {
       organizationName: { type: 'text', label: 'Who drives' },
       dispatchPhone: { type: 'phone', label: 'Number to call' },
@@ -62,10 +62,16 @@ export const DAY_PROGRAM_FIELDS = {
     },
     isInStaffPlan: true,
   },
-  authorizedPickupNames: { type: 'longText', label: 'Who may pick them up', isInStaffPlan: true },
+  authorizedPickupNames: {
+    type: 'longText',
+    label: 'Who may pick them up',
+    help: 'Use the names that the program has on file.',
+    isInStaffPlan: true,
+  },
   unattendedArrivalInstructions: {
     type: 'longText',
     label: 'What happens if no one is home',
+    help: 'What the driver should do, and whom to call.',
     isInStaffPlan: true,
   },
   closureInstructions: {

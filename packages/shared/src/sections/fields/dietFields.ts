@@ -1,10 +1,11 @@
 import type { FieldDeclarations } from '../../records/fieldDeclarations';
+import { ASSISTANCE_LEVEL_OPTIONS } from './assistanceLevels';
 
 export const DIET_FIELDS = {
   feedingRoute: {
     type: 'enum',
     label: 'How they take food',
-    options: { oral: 'Oral', tube_only: 'Tube only', oral_and_tube: 'Oral and tube' },
+    options: { oral: 'By mouth', tube_only: 'By tube only', oral_and_tube: 'By mouth and by tube' },
     isCoreField: true,
     isOnEmergencySheet: true,
     isInStaffPlan: true,
@@ -12,14 +13,15 @@ export const DIET_FIELDS = {
   foodTexture: {
     type: 'enum',
     label: 'Food texture they were prescribed',
+    help: 'These are the IDDSI levels on a swallowing report.',
     options: {
-      regular: 'Regular',
-      level_7_easy_to_chew: 'Level 7 easy to chew',
-      level_6: 'Level 6',
-      level_5: 'Level 5',
-      level_4: 'Level 4',
-      level_3: 'Level 3',
-      no_oral_food: 'No oral food',
+      regular: 'Regular (IDDSI 7)',
+      level_7_easy_to_chew: 'Easy to chew (IDDSI 7)',
+      level_6: 'Soft and bite-sized (IDDSI 6)',
+      level_5: 'Minced and moist (IDDSI 5)',
+      level_4: 'Pureed (IDDSI 4)',
+      level_3: 'Liquidized (IDDSI 3)',
+      no_oral_food: 'No food by mouth',
       other: 'Other',
     },
     isCoreField: true,
@@ -29,13 +31,14 @@ export const DIET_FIELDS = {
   liquidConsistency: {
     type: 'enum',
     label: 'Drink thickness they were prescribed',
+    help: 'Ordinary drinks are Thin. If the report uses other words, choose Other and copy them under “Add more detail”.',
     options: {
-      level_0: 'Level 0',
-      level_1: 'Level 1',
-      level_2: 'Level 2',
-      level_3: 'Level 3',
-      level_4: 'Level 4',
-      no_oral_liquid: 'No oral liquid',
+      level_0: 'Thin (IDDSI 0)',
+      level_1: 'Slightly thick (IDDSI 1)',
+      level_2: 'Mildly thick (IDDSI 2)',
+      level_3: 'Moderately thick (IDDSI 3)',
+      level_4: 'Extremely thick (IDDSI 4)',
+      no_oral_liquid: 'No drinks by mouth',
       other: 'Other',
     },
     isCoreField: true,
@@ -51,32 +54,27 @@ export const DIET_FIELDS = {
   mealAssistanceLevel: {
     type: 'enum',
     label: 'Help needed at meals',
-    options: {
-      independent: 'Independent',
-      setup: 'Setup',
-      supervision: 'Supervision',
-      partial: 'Partial',
-      full: 'Full',
-    },
+    options: ASSISTANCE_LEVEL_OPTIONS,
     isCoreField: true,
     isInStaffPlan: true,
   },
   mealInstructions: { type: 'longText', label: 'Seating, pace and utensils', isInStaffPlan: true },
   restrictedFoods: {
     type: 'group',
-    label: 'Foods they must not have (allergies appear here automatically)',
-    rowLabel: 'item',
+    label: 'Foods they must not have',
+    help: 'Allergies are already shown above. Add anything else.',
+    rowLabel: 'food',
     fields: {
       name: { type: 'text', label: 'Food or drink' },
       reason: {
         type: 'enum',
         label: 'Why',
         options: {
-          choking: 'Choking',
-          intolerance: 'Intolerance',
-          medication_interaction: 'Medication interaction',
+          choking: 'Choking risk',
+          intolerance: 'Makes them ill',
+          medication_interaction: 'Reacts with a medication',
           medical_diet: 'Medical diet',
-          religious: 'Religious',
+          religious: 'Faith or custom',
           other: 'Other',
         },
       },
@@ -87,6 +85,7 @@ export const DIET_FIELDS = {
   therapeuticDiet: {
     type: 'longText',
     label: 'Special medical diet',
+    help: 'Such as ketogenic, diabetic or gluten-free.',
     isOnEmergencySheet: true,
     isInStaffPlan: true,
   },
@@ -99,6 +98,7 @@ export const DIET_FIELDS = {
   nonFoodIngestion: {
     type: 'longText',
     label: 'Things they may swallow that are not food',
+    help: 'Professionals call this pica.',
     isOnEmergencySheet: true,
     isInStaffPlan: true,
   },
@@ -110,7 +110,7 @@ export const DIET_FIELDS = {
   bowelBaseline: { type: 'text', label: 'Their usual bowel pattern', isInStaffPlan: true },
   constipationInstructions: {
     type: 'longText',
-    label: 'What their clinician said to do if it changes',
+    label: 'What their clinician said to do if their bowel pattern changes',
     isInStaffPlan: true,
   },
   mealRefusalInstructions: {
@@ -121,7 +121,8 @@ export const DIET_FIELDS = {
   enteralFeedings: {
     type: 'group',
     label: 'Tube feeds',
-    rowLabel: 'item',
+    help: 'Copy each feed and water flush from the feeding plan.',
+    rowLabel: 'tube feed',
     fields: {
       localTime: { type: 'text', label: 'Time' },
       formula: { type: 'text', label: 'Formula' },

@@ -5,12 +5,12 @@ export const EDUCATION_FIELDS = {
     type: 'enum',
     label: 'Are they in school?',
     options: {
-      not_started: 'Not started',
-      enrolled: 'Enrolled',
-      home_school: 'Home school',
-      transition_program: 'Transition program',
-      postsecondary: 'Postsecondary',
-      finished: 'Finished',
+      not_started: 'Not yet',
+      enrolled: 'In school',
+      home_school: 'Taught at home',
+      transition_program: 'In a transition program',
+      postsecondary: 'In college or training',
+      finished: 'Finished school',
     },
     isCoreField: true,
   },
@@ -20,7 +20,13 @@ export const EDUCATION_FIELDS = {
   schoolPlanType: {
     type: 'enum',
     label: 'Kind of school plan',
-    options: { ifsp: 'Ifsp', iep: 'Iep', section_504: 'Section 504', none: 'None', other: 'Other' },
+    options: {
+      ifsp: 'Early intervention plan (IFSP)',
+      iep: 'IEP',
+      section_504: '504 plan',
+      none: 'No plan',
+      other: 'Other',
+    },
   },
   annualReviewOn: {
     type: 'date',
@@ -30,12 +36,13 @@ export const EDUCATION_FIELDS = {
   reevaluationDueOn: {
     type: 'date',
     label: 'Next full evaluation',
+    help: 'The date is usually on the first page of the IEP.',
     reminder: { type: 'recert', leadDays: 60 },
   },
   schoolContacts: {
     type: 'group',
     label: 'People at school',
-    rowLabel: 'item',
+    rowLabel: 'school contact',
     fields: {
       name: { type: 'text', label: 'Name' },
       role: { type: 'text', label: 'What they do' },
@@ -45,7 +52,8 @@ export const EDUCATION_FIELDS = {
   relatedServices: {
     type: 'group',
     label: 'Therapies and services at school',
-    rowLabel: 'item',
+    help: 'Such as speech, occupational or physical therapy.',
+    rowLabel: 'service',
     fields: {
       name: { type: 'text', label: 'Service' },
       frequency: { type: 'text', label: 'How often and how long' },
@@ -61,6 +69,7 @@ export const EDUCATION_FIELDS = {
   rightsTransferOn: {
     type: 'date',
     label: 'Date school decisions pass to them',
+    help: 'The school can tell you this date. It depends on your state.',
     reminder: { type: 'renewal', leadDays: 180 },
   },
   eligibilityEndsOn: {
@@ -68,5 +77,5 @@ export const EDUCATION_FIELDS = {
     label: 'Date school services end',
     reminder: { type: 'renewal', leadDays: 365 },
   },
-  transitionPlan: { type: 'longText', label: 'Plans for after school' },
+  transitionPlan: { type: 'longText', label: 'Plans for when school ends' },
 } as const satisfies FieldDeclarations;

@@ -4,15 +4,16 @@ export const GUARDIANSHIP_FIELDS = {
   arrangementType: {
     type: 'enum',
     label: 'How decisions are made now',
+    help: 'Choose what the signed papers say today.',
     options: {
-      independent: 'Independent',
-      parent_of_minor: 'Parent of minor',
-      supported_decision_making: 'Supported decision making',
+      independent: 'They decide for themselves',
+      parent_of_minor: 'A parent decides (under 18)',
+      supported_decision_making: 'Supported decision-making',
       power_of_attorney: 'Power of attorney',
       limited_guardianship: 'Limited guardianship',
       full_guardianship: 'Full guardianship',
-      pending: 'Pending',
-      informal: 'Informal',
+      pending: 'Waiting on the court',
+      informal: 'Family helps, with no papers',
       other: 'Other',
     },
     isCoreField: true,
@@ -21,28 +22,29 @@ export const GUARDIANSHIP_FIELDS = {
   medicalConsentName: {
     type: 'text',
     label: 'Who can agree to medical care',
+    help: 'A hospital will ask for this person.',
     isCoreField: true,
     isOnEmergencySheet: true,
   },
   medicalConsentPhone: {
     type: 'phone',
-    label: 'Their phone',
+    label: 'Phone for medical consent',
     isCoreField: true,
     isOnEmergencySheet: true,
   },
   decisionMakers: {
     type: 'group',
     label: 'People with a legal role now',
-    rowLabel: 'item',
+    rowLabel: 'decision maker',
     fields: {
       name: { type: 'text', label: 'Name' },
       role: {
         type: 'enum',
         label: 'Role',
         options: {
-          guardian_of_person: 'Guardian of person',
-          guardian_of_estate: 'Guardian of estate',
-          guardian_of_both: 'Guardian of both',
+          guardian_of_person: 'Guardian of the person',
+          guardian_of_estate: 'Guardian of the estate',
+          guardian_of_both: 'Guardian of person and estate',
           health_care_agent: 'Health care agent',
           financial_agent: 'Financial agent',
           supporter: 'Supporter',
@@ -55,8 +57,13 @@ export const GUARDIANSHIP_FIELDS = {
   },
   jointDecisionRule: {
     type: 'enum',
-    label: 'If there are two, must both agree?',
-    options: { joint: 'Joint', independent: 'Independent', divided: 'Divided', unknown: 'Unknown' },
+    label: 'If two people decide, must both agree?',
+    options: {
+      joint: 'Both must agree',
+      independent: 'Either can decide alone',
+      divided: 'Each decides different things',
+      unknown: 'Not sure',
+    },
     isOnEmergencySheet: true,
   },
   retainedRights: {
@@ -68,7 +75,8 @@ export const GUARDIANSHIP_FIELDS = {
   successorGuardians: {
     type: 'group',
     label: 'Who is next in line',
-    rowLabel: 'item',
+    help: 'Naming someone here does not appoint them.',
+    rowLabel: 'future guardian',
     fields: {
       name: { type: 'text', label: 'Name' },
       phone: { type: 'phone', label: 'Phone' },
@@ -76,10 +84,10 @@ export const GUARDIANSHIP_FIELDS = {
         type: 'enum',
         label: 'How official it is',
         options: {
-          not_asked: 'Not asked',
-          agreed: 'Agreed',
-          nominated_in_writing: 'Nominated in writing',
-          court_appointed: 'Court appointed',
+          not_asked: 'Not asked yet',
+          agreed: 'They agreed',
+          nominated_in_writing: 'Named in a will or other paper',
+          court_appointed: 'Appointed by the court',
         },
       },
     },
@@ -97,10 +105,15 @@ export const GUARDIANSHIP_FIELDS = {
     label: 'Next report to the court',
     reminder: { type: 'renewal', leadDays: 45 },
   },
-  courtApprovalRequirements: { type: 'longText', label: "Things that need the court's permission" },
+  courtApprovalRequirements: {
+    type: 'longText',
+    label: 'Things that need the court’s permission',
+    help: 'Copy them from the order.',
+  },
   hasAdvanceDirective: {
     type: 'boolean',
     label: 'Is there a signed paper about life-saving care?',
+    help: 'Such as an advance directive. Keep a copy in the vault.',
     isOnEmergencySheet: true,
   },
   prohibitedContacts: {
@@ -109,6 +122,6 @@ export const GUARDIANSHIP_FIELDS = {
     isInStaffPlan: true,
   },
   attorneyName: { type: 'text', label: 'Lawyer' },
-  attorneyPhone: { type: 'phone', label: "Lawyer's phone" },
+  attorneyPhone: { type: 'phone', label: 'Lawyer’s phone' },
   originalDocumentLocation: { type: 'text', label: 'Where the certified copies are' },
 } as const satisfies FieldDeclarations;

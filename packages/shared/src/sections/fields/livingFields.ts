@@ -4,14 +4,15 @@ export const LIVING_FIELDS = {
   residences: {
     type: 'group',
     label: 'Where they live',
-    rowLabel: 'item',
+    help: 'Add each home where they regularly sleep.',
+    rowLabel: 'home',
     fields: {
       residenceType: {
         type: 'enum',
         label: 'Kind of home',
         options: {
           family_home: 'Family home',
-          own_home: 'Own home',
+          own_home: 'Their own home',
           supported_living: 'Supported living',
           group_home: 'Group home',
           host_home: 'Host home',
@@ -23,7 +24,7 @@ export const LIVING_FIELDS = {
       phone: { type: 'phone', label: 'Phone' },
       householdMembers: { type: 'text', label: 'Who else lives there' },
       keyholderName: { type: 'text', label: 'Who has a spare key' },
-      keyholderPhone: { type: 'phone', label: 'Their phone' },
+      keyholderPhone: { type: 'phone', label: 'Key holder’s phone' },
       entryInstructions: {
         type: 'longText',
         label: 'Door codes and hidden keys',
@@ -46,10 +47,10 @@ export const LIVING_FIELDS = {
   equipment: {
     type: 'group',
     label: 'Equipment and supplies',
-    rowLabel: 'item',
+    rowLabel: 'equipment',
     fields: {
       name: { type: 'text', label: 'Item and where it is' },
-      supplierPhone: { type: 'phone', label: "Supplier's phone" },
+      supplierPhone: { type: 'phone', label: 'Supplier’s phone' },
       requiresPower: { type: 'boolean', label: 'Does it need electricity?' },
       reorderOn: { type: 'date', label: 'Reorder by', reminder: { type: 'refill', leadDays: 7 } },
     },
@@ -58,7 +59,8 @@ export const LIVING_FIELDS = {
   backupCaregivers: {
     type: 'group',
     label: 'Who can come right away',
-    rowLabel: 'item',
+    help: 'People nearby who could cover the first few hours.',
+    rowLabel: 'backup caregiver',
     fields: {
       name: { type: 'text', label: 'Name' },
       phone: { type: 'phone', label: 'Phone' },
@@ -70,7 +72,12 @@ export const LIVING_FIELDS = {
     isInStaffPlan: true,
   },
   temporaryPlacement: { type: 'longText', label: 'Where they can stay tonight if needed' },
-  evacuationPlan: { type: 'longText', label: 'Fire, storm or power cut', isInStaffPlan: true },
+  evacuationPlan: {
+    type: 'longText',
+    label: 'Fire, storm or power outage',
+    help: 'How to get them out, what to take and where to go.',
+    isInStaffPlan: true,
+  },
   animalCareInstructions: {
     type: 'longText',
     label: 'Pets or service animal',
@@ -79,7 +86,8 @@ export const LIVING_FIELDS = {
   housingApplications: {
     type: 'group',
     label: 'Housing waiting lists',
-    rowLabel: 'item',
+    help: 'Some lists drop people who do not confirm each year.',
+    rowLabel: 'waiting list',
     fields: {
       organizationName: { type: 'text', label: 'Place or agency' },
       phone: { type: 'phone', label: 'Phone' },

@@ -1,15 +1,22 @@
 import type { FieldDeclarations } from '../../records/fieldDeclarations';
+import { ASSISTANCE_LEVEL_OPTIONS } from './assistanceLevels';
 
 export const ROUTINES_FIELDS = {
   dailySteps: {
     type: 'group',
     label: 'A usual day, step by step',
-    rowLabel: 'item',
+    help: 'Go from waking up to bedtime.',
+    rowLabel: 'step',
     fields: {
       dayType: {
         type: 'enum',
         label: 'Which days',
-        options: { daily: 'Daily', weekday: 'Weekday', weekend: 'Weekend', other: 'Other' },
+        options: {
+          daily: 'Every day',
+          weekday: 'Weekdays',
+          weekend: 'Weekends',
+          other: 'Some days',
+        },
       },
       localTime: { type: 'text', label: 'About what time' },
       activity: { type: 'text', label: 'What happens' },
@@ -22,7 +29,8 @@ export const ROUTINES_FIELDS = {
   personalCareTasks: {
     type: 'group',
     label: 'Help with personal care',
-    rowLabel: 'item',
+    help: 'Bathing, dressing, toileting and the like.',
+    rowLabel: 'care task',
     fields: {
       taskType: {
         type: 'enum',
@@ -31,23 +39,17 @@ export const ROUTINES_FIELDS = {
           bathing: 'Bathing',
           toileting: 'Toileting',
           dressing: 'Dressing',
-          oral_care: 'Oral care',
-          grooming: 'Grooming',
-          menstrual_care: 'Menstrual care',
-          mobility: 'Mobility',
+          oral_care: 'Brushing teeth',
+          grooming: 'Hair, nails and shaving',
+          menstrual_care: 'Period care',
+          mobility: 'Moving around',
           other: 'Other',
         },
       },
       assistanceLevel: {
         type: 'enum',
         label: 'How much help',
-        options: {
-          independent: 'Independent',
-          setup: 'Setup',
-          supervision: 'Supervision',
-          partial: 'Partial',
-          full: 'Full',
-        },
+        options: ASSISTANCE_LEVEL_OPTIONS,
       },
       instructions: { type: 'longText', label: 'How to help safely and respectfully' },
     },
@@ -56,13 +58,20 @@ export const ROUTINES_FIELDS = {
   sleepInstructions: {
     type: 'longText',
     label: 'Bedtime, sleep and night checks',
+    help: 'Include what to do if they wake in the night.',
     isCoreField: true,
     isInStaffPlan: true,
   },
-  householdRules: { type: 'longText', label: 'House rules', isInStaffPlan: true },
+  householdRules: {
+    type: 'longText',
+    label: 'House rules',
+    help: 'Screens, snacks, doors, and anything else they count on.',
+    isInStaffPlan: true,
+  },
   travelInstructions: {
     type: 'longText',
     label: 'Staying safe in the car and on trips',
+    help: 'Where they sit, any harness or child lock, and what to bring.',
     isInStaffPlan: true,
   },
 } as const satisfies FieldDeclarations;

@@ -5,29 +5,29 @@ export const TRUST_FIELDS = {
     type: 'enum',
     label: 'Is there a special needs trust?',
     options: {
-      none: 'None',
-      planned: 'Planned',
-      created_by_will: 'Created by will',
-      unfunded: 'Unfunded',
-      funded: 'Funded',
+      none: 'No',
+      planned: 'We plan to set one up',
+      created_by_will: 'A will creates it later',
+      unfunded: 'Yes, with no money in it yet',
+      funded: 'Yes, with money in it',
     },
     isCoreField: true,
   },
   trusts: {
     type: 'group',
     label: 'Trusts',
-    rowLabel: 'item',
+    rowLabel: 'trust',
     fields: {
       legalName: { type: 'text', label: 'Exact name of the trust' },
       trustType: {
         type: 'enum',
         label: 'Kind, as your lawyer described it',
         options: {
-          third_party: 'Third party',
-          first_party: 'First party',
-          pooled_third_party: 'Pooled third party',
-          pooled_first_party: 'Pooled first party',
-          unknown: 'Unknown',
+          third_party: 'Third-party',
+          first_party: 'First-party',
+          pooled_third_party: 'Pooled, third-party',
+          pooled_first_party: 'Pooled, first-party',
+          unknown: 'Not sure',
         },
       },
       establishedOn: { type: 'date', label: 'Date signed' },
@@ -47,7 +47,7 @@ export const TRUST_FIELDS = {
   trustContacts: {
     type: 'group',
     label: 'Trustees and advisers',
-    rowLabel: 'item',
+    rowLabel: 'trustee or adviser',
     fields: {
       name: { type: 'text', label: 'Name' },
       role: {
@@ -55,10 +55,10 @@ export const TRUST_FIELDS = {
         label: 'Role',
         options: {
           trustee: 'Trustee',
-          co_trustee: 'Co trustee',
-          successor_trustee: 'Successor trustee',
+          co_trustee: 'Co-trustee',
+          successor_trustee: 'Next trustee',
           trust_protector: 'Trust protector',
-          attorney: 'Attorney',
+          attorney: 'Lawyer',
           accountant: 'Accountant',
           financial_adviser: 'Financial adviser',
           executor: 'Executor',
@@ -70,7 +70,7 @@ export const TRUST_FIELDS = {
   fundingSources: {
     type: 'group',
     label: 'Money meant to go into a trust',
-    rowLabel: 'item',
+    rowLabel: 'source of money',
     fields: {
       sourceType: {
         type: 'enum',
@@ -78,14 +78,18 @@ export const TRUST_FIELDS = {
         options: {
           life_insurance: 'Life insurance',
           retirement_account: 'Retirement account',
-          will: 'Will',
-          real_estate: 'Real estate',
+          will: 'Left in a will',
+          real_estate: 'Home or land',
           other: 'Other',
         },
       },
       institutionName: { type: 'text', label: 'Company' },
       accountNumber: { type: 'text', label: 'Policy or account number', isSensitive: true },
-      namedBeneficiary: { type: 'text', label: 'Who the form names to receive it' },
+      namedBeneficiary: {
+        type: 'text',
+        label: 'Who the form names to receive it',
+        help: 'Copy the beneficiary exactly as the form has it.',
+      },
       premiumDueOn: {
         type: 'date',
         label: 'Next payment due',
@@ -96,16 +100,17 @@ export const TRUST_FIELDS = {
   hasAbleAccount: {
     type: 'boolean',
     label: 'Is there an ABLE savings account?',
+    help: 'A savings account made for people with disabilities.',
     isCoreField: true,
   },
   ableProgramName: { type: 'text', label: 'ABLE program' },
   ableAccountNumber: { type: 'text', label: 'ABLE account number', isSensitive: true },
-  ableAuthorizedSigner: { type: 'text', label: 'Who manages it' },
+  ableAuthorizedSigner: { type: 'text', label: 'Who manages the ABLE account' },
   ableSuccessorSigner: { type: 'text', label: 'Who is named to manage it next' },
   recurringExpenses: {
     type: 'group',
     label: 'Bills that must keep being paid',
-    rowLabel: 'item',
+    rowLabel: 'bill',
     fields: {
       description: { type: 'text', label: 'Bill' },
       amount: { type: 'text', label: 'Amount' },

@@ -17,6 +17,7 @@ import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
 import type { Tone } from '@/theme/colors';
 import { listReadableFields } from '../listReadableFields';
 import { FieldValueList } from './FieldValueList';
+import { LastChangeLink } from './LastChangeLink';
 
 const TONE_BY_OPTION: Partial<Record<string, Tone>> = {
   severe: 'error',
@@ -33,11 +34,12 @@ interface ItemCardProps {
   item: ListItem;
   /** Shown beside the title. */
   action?: ReactNode;
-  footer?: ReactNode;
+  /** Adds who last changed the item, as a link to its history. */
+  hasHistory?: boolean;
 }
 
 /** One allergy, medication, plan, contact or coverage. Its choices are drawn as pills. */
-export function ItemCard({ record, scope, item, action, footer }: ItemCardProps): ReactNode {
+export function ItemCard({ record, scope, item, action, hasHistory }: ItemCardProps): ReactNode {
   const fields: FieldValues = item.fields;
   const title = getItemTitle(scope, fields);
   const entries = listReadableFields(record.permissions, scope);
@@ -78,7 +80,7 @@ export function ItemCard({ record, scope, item, action, footer }: ItemCardProps)
         entries={entries.filter(([key]) => !headerKeys.includes(key))}
         values={fields}
       />
-      {footer}
+      {hasHistory && <LastChangeLink record={record} scope={scope} item={item} />}
     </Card>
   );
 }

@@ -21,9 +21,10 @@ import { ItemCard } from './ItemCard';
 interface ScopeContentProps<Scope = RecordScope> {
   record: RecordSnapshot;
   scope: Scope;
+  hasItemHistory?: boolean;
 }
 
-function ListContent({ record, scope }: ScopeContentProps<ListScope>): ReactNode {
+function ListContent({ record, scope, hasItemHistory }: ScopeContentProps<ListScope>): ReactNode {
   const list: ItemList | undefined = record.lists[scope];
   if (!list?.items.length) {
     return <EmptyScopeCard state={list?.isNoneKnown ? 'noneKnown' : 'unanswered'} />;
@@ -32,7 +33,13 @@ function ListContent({ record, scope }: ScopeContentProps<ListScope>): ReactNode
     <Stack>
       {list.isNoneKnown && <EmptyScopeCard state="noneKnown" />}
       {sortItems(scope, list.items).map((item) => (
-        <ItemCard key={item.id} record={record} scope={scope} item={item} />
+        <ItemCard
+          key={item.id}
+          record={record}
+          scope={scope}
+          item={item}
+          hasHistory={hasItemHistory}
+        />
       ))}
     </Stack>
   );
@@ -67,12 +74,12 @@ function FormContent({ record, scope }: ScopeContentProps<FormScope>): ReactNode
 }
 
 /** One part of a record as read-only text. The caller supplies the heading. */
-export function ScopeContent({ record, scope }: ScopeContentProps): ReactNode {
+export function ScopeContent({ record, scope, hasItemHistory }: ScopeContentProps): ReactNode {
   if (listReadableFields(record.permissions, scope).length === 0) {
     return <EmptyScopeCard state="notShared" />;
   }
   return isListScope(scope) ? (
-    <ListContent record={record} scope={scope} />
+    <ListContent record={record} scope={scope} hasItemHistory={hasItemHistory} />
   ) : (
     <FormContent record={record} scope={scope} />
   );

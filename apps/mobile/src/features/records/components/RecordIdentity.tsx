@@ -1,0 +1,45 @@
+import { getCalendarDate } from '@kinrelay/shared/common/dates';
+import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
+import moment from 'moment';
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { RecordPhoto } from '@/features/documents/components/RecordPhoto';
+import { getServices } from '@/services/Services';
+import { getRecordStatus } from '../getRecordStatus';
+
+function formatDetails({ forms, timeZone, permissions, ownerName }: RecordSnapshot): string {
+  const { preferredName, dob } = forms.identity?.fields ?? {};
+  const today = getCalendarDate(getServices().clock.now(), timeZone);
+  const ageYears = dob ? moment.utc(today).diff(moment.utc(dob), 'years') : 0;
+  return [
+    preferredName && `Goes by ${preferredName}`,
+    ageYears > 0 && `Age ${ageYears}`,
+    permissions.role !== 'owner' && `Shared by ${ownerName}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface RecordIdentityProps {
+  record: RecordSnapshot;
+  trailing?: ReactNode;
+}
+
+/** The photo, name and badge that open a record's card and its overview. */
+export function RecordIdentity({ record, trailing }: RecordIdentityProps): ReactNode {
+  const details = formatDetails(record);
+  return (
+    <Row>
+      <RecordPhoto record={record} size={64} />
+      <Stack gap="xxs" isFlexible>
+        <AppText variant="dialogTitle">{record.name}</AppText>
+        {details ? <AppText variant="secondary">{details}</AppText> : null}
+        <StatusPill {...getRecordStatus(record)} />
+      </Stack>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,31 @@
+import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { NextReminderLine } from '@/features/reminders/components/NextReminderLine';
+import { getRecordStatus } from '../../getRecordStatus';
+import { EmergencySheetButton } from '../EmergencySheetButton';
+import { RecordIdentity } from '../RecordIdentity';
+
+interface RecordCardProps {
+  record: RecordSnapshot;
+}
+
+export function RecordCard({ record }: RecordCardProps): ReactNode {
+  const navigation = useNavigation();
+  const routeName = record.permissions.isReleased ? 'StartHere' : 'RecordOverview';
+  return (
+    <Card>
+      <Touchable
+        label={`${record.name}, ${getRecordStatus(record).label}`}
+        onPress={() => navigation.navigate(routeName, { recordId: record.id })}
+      >
+        <RecordIdentity record={record} trailing={<Icon name="chevron-right" color="outline" />} />
+      </Touchable>
+      <NextReminderLine record={record} />
+      <EmergencySheetButton record={record} />
+    </Card>
+  );
+}

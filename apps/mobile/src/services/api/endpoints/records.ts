@@ -1,0 +1,6 @@
+import type { CreateRecordRequest } from '@kinrelay/shared/records/recordSchemas';
+import { apiClient } from '../apiClient';
+
+export async function createRecord(request: CreateRecordRequest): Promise<void> {
+  await apiClient.post('/records', request);
+}

@@ -1,0 +1,44 @@
+import { isAnswered, type FieldValues } from './fieldDeclarations';
+import type { ItemList, ListItem, RecordContent } from './recordContent';
+import { listContentFields } from './scopeFields';
+import { isListScope, type RecordScope } from './scopes';
+
+export type Completion = 'empty' | 'partial' | 'complete' | 'notApplicable';
+
+const ESSENTIAL_CONTACT_KINDS = ['emergency', 'pcp', 'pharmacy'] as const;
+
+export function listMissingContactKinds(
+  contacts: ListItem[]
+): (typeof ESSENTIAL_CONTACT_KINDS)[number][] {
+  return ESSENTIAL_CONTACT_KINDS.filter((kind) =>
+    contacts.every(({ fields }) => fields.kind !== kind)
+  );
+}
+
+/** A form is complete when its core fields are answered; a list, with a current item or "None known". */
+export function getScopeCompletion(
+  { forms, lists }: RecordContent,
+  scope: RecordScope
+): Completion {
+  if (isListScope(scope)) {
+    const { items, isNoneKnown }: ItemList = lists[scope] ?? { items: [], isNoneKnown: false };
+    const isComplete =
+      scope === 'contacts'
+        ? listMissingContactKinds(items).length === 0
+        : isNoneKnown || items.some(({ fields }) => !fields.isStopped);
+    if (isComplete) {
+      return 'complete';
+    }
+    return items.length > 0 ? 'partial' : 'empty';
+  }
+
+  const values: FieldValues = forms[scope]?.fields ?? {};
+  if (values.isNotApplicable) {
+    return 'notApplicable';
+  }
+  const entries = listContentFields(scope);
+  if (entries.every(([key, { isCoreField }]) => !isCoreField || isAnswered(values[key]))) {
+    return 'complete';
+  }
+  return entries.some(([key]) => isAnswered(values[key])) ? 'partial' : 'empty';
+}
