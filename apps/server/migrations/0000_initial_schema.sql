@@ -33,7 +33,7 @@ CREATE TABLE "one_time_codes" (
 );
 --> statement-breakpoint
 CREATE TABLE "passkey_challenges" (
-	"challenge" text PRIMARY KEY NOT NULL,
+	"challenge_hash" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -2,7 +2,9 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { ScreenBannerContext } from '@/components/ui/Screen';
+import { EnrolmentScreen } from '@/features/auth/screens/EnrolmentScreen';
 import { SessionLoadingScreen } from '@/features/auth/screens/SessionLoadingScreen';
+import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { WelcomeScreen } from '@/features/auth/screens/WelcomeScreen';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -43,7 +45,9 @@ function SignedOutNavigator(): ReactNode {
         {status === 'loadingUser' && (
           <Stack.Screen name="Loading" component={SessionLoadingScreen} />
         )}
-        {status !== 'loadingUser' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+        {status === 'signedOut' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+        {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {status === 'enrolling' && <Stack.Screen name="Enrolment" component={EnrolmentScreen} />}
       </Stack.Navigator>
     </NavigationContainer>
   );

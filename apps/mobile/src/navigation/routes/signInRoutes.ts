@@ -1,1 +1,7 @@
-export type SignInParamList = { SignIn: undefined };
+/** The screens shown before there is an enrolled user. No link opens them. */
+export type SignInParamList = {
+  Loading: undefined;
+  Welcome: undefined;
+  SignIn: undefined;
+  Enrolment: undefined;
+};

@@ -94,7 +94,7 @@ export const passkeys = pgTable(
 );
 
 export const passkeyChallenges = pgTable('passkey_challenges', {
-  challenge: text().primaryKey(),
+  challengeHash: text().primaryKey(),
   expiresAt: timestampColumn().notNull(),
 });
 
@@ -112,3 +112,5 @@ export const factorResets = pgTable(
   },
   (table) => [unique().on(table.userId)]
 );
+
+export type FactorResetRow = typeof factorResets.$inferSelect;
