@@ -28,7 +28,7 @@ export const AUDIT_SENTENCES = {
 export type AuditAction = keyof typeof AUDIT_SENTENCES;
 
 /** An action is `<subject>.<verb>`. These verbs mark a read, whichever feature declares it. */
-const READ_ACTION_PATTERN = /[._](viewed|downloaded|exported|printed)/;
+const READ_ACTION_PATTERN = /[._](viewed|synced|downloaded|exported)/;
 
 export function getAuditKind(action: AuditAction): AuditKind {
   if (READ_ACTION_PATTERN.test(action)) {

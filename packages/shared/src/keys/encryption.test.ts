@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { decryptField, encryptField } from './fieldEncryption';
 import { decryptKeyChallenge, encryptKeyChallenge } from './keyChallenge';
-import { fieldCiphertextSchema, MAX_SENSITIVE_TEXT_LENGTH } from './keySchemas';
+import { fieldCiphertextSchema } from './keySchemas';
 import { generateRecordKey, unwrapRecordKey, wrapRecordKey } from './recordKey';
 import { generateUserKeyPair } from './userKeyPair';
 
@@ -56,8 +56,8 @@ describe('field encryption', () => {
     }
   );
 
-  it('keeps the longest permitted text within the ciphertext schema', () => {
-    const ciphertext = encryptField('계'.repeat(MAX_SENSITIVE_TEXT_LENGTH), recordKey, location);
+  it('keeps 3,000 three-byte characters within the ciphertext schema', () => {
+    const ciphertext = encryptField('계'.repeat(3000), recordKey, location);
 
     expect(fieldCiphertextSchema.safeParse(ciphertext).success).toBe(true);
   });

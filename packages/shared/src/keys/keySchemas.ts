@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../common/schemas';
 
-/** At three UTF-8 bytes a character, its ciphertext stays below `MAX_FIELD_CIPHERTEXT_LENGTH`. */
-export const MAX_SENSITIVE_TEXT_LENGTH = 3000;
 const MAX_FIELD_CIPHERTEXT_LENGTH = 16_000;
 const MAX_KEY_VERSION = 1_000_000;
 
@@ -34,17 +32,15 @@ export const recordKeyStateSchema = z.object({
 });
 export type RecordKeyState = z.infer<typeof recordKeyStateSchema>;
 
-const wrappedKeyRequestSchema = z.object({
+export const createRecordKeyRequestSchema = z.object({
   keyVersion: z.int().min(1).max(MAX_KEY_VERSION),
   /** The key that the phone wrapped to. The server refuses one that has since been replaced. */
   publicKey: z.string().regex(/^[\w-]{43}$/),
   wrappedKey: z.string().regex(/^[\w-]{107}$/),
 });
-
-export const createRecordKeyRequestSchema = wrappedKeyRequestSchema;
 export type CreateRecordKeyRequest = z.infer<typeof createRecordKeyRequestSchema>;
 
-export const deliverRecordKeyRequestSchema = wrappedKeyRequestSchema.extend({
+export const deliverRecordKeyRequestSchema = createRecordKeyRequestSchema.extend({
   isConfirmed: z.boolean(),
 });
 export type DeliverRecordKeyRequest = z.infer<typeof deliverRecordKeyRequestSchema>;

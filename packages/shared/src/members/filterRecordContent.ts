@@ -1,4 +1,5 @@
 import {
+  isFieldApplicable,
   isSensitiveField,
   type FieldDeclaration,
   type FieldDeclarations,
@@ -6,7 +7,7 @@ import {
   type GroupRow,
 } from '../records/fieldDeclarations';
 import type { ItemList, RecordContent, RecordItem } from '../records/recordContent';
-import { getScopeFields } from '../records/scopeFields';
+import { getScopeFields, listContentFields } from '../records/scopeFields';
 import { FORM_SCOPES, LIST_SCOPES, type ListScope, type RecordScope } from '../records/scopes';
 import { canReadScope, canReadWholeRecord, type Permissions } from './permissions';
 
@@ -26,7 +27,7 @@ export function canReadField(
 }
 
 export function canReadAnyField(permissions: Permissions, scope: RecordScope): boolean {
-  return Object.values(getScopeFields(scope)).some((declaration) =>
+  return listContentFields(scope).some(([, declaration]) =>
     canReadField(permissions, scope, declaration)
   );
 }
@@ -52,16 +53,27 @@ function removeSensitiveValues(declarations: FieldDeclarations, row: GroupRow): 
   return visibleRow;
 }
 
+/** A value stays stored after its field, or its whole section, stops applying. */
+function isValueInEffect(key: string, declaration: FieldDeclaration, fields: FieldValues): boolean {
+  return fields.isNotApplicable
+    ? key === 'isNotApplicable'
+    : isFieldApplicable(declaration, fields);
+}
+
 export function filterFields(
   permissions: Permissions,
   scope: RecordScope,
   fields: FieldValues
 ): FieldValues {
-  const canReadSensitiveValues = permissions.canReadSensitive && canReadScope(permissions, scope);
+  const hasScopeGrant = canReadScope(permissions, scope);
+  const canReadSensitiveValues = permissions.canReadSensitive && hasScopeGrant;
   const visibleFields: FieldValues = {};
   for (const [key, declaration] of Object.entries(getScopeFields(scope))) {
     const value = fields[key];
-    if (value === undefined || !canReadField(permissions, scope, declaration)) {
+    const isVisible =
+      canReadField(permissions, scope, declaration) &&
+      (hasScopeGrant || isValueInEffect(key, declaration, fields));
+    if (value === undefined || !isVisible) {
       continue;
     }
     visibleFields[key] =

@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS } from '../common/dates';
+import type { RecordSnapshot } from '../records/recordSchemas';
 import { CONFIRMATION_INTERVAL_DAYS, INVITATION_VALIDITY_DAYS, type Member } from './memberSchemas';
 
 export function getMemberName(member: Pick<Member, 'displayName' | 'email'>): string {
@@ -27,4 +28,9 @@ export function isConfirmationDue(
 /** A successor's copy is wrapped in advance, because the owner may be gone at release. */
 export function isEntitledToRecordKey(member: Pick<Member, 'role' | 'canReadSensitive'>): boolean {
   return member.role === 'successor' || member.canReadSensitive;
+}
+
+/** Returns the reader's own membership. The owner has none. */
+export function findOwnMember({ members, permissions }: RecordSnapshot): Member | undefined {
+  return members.find(({ id }) => id === permissions.memberId);
 }

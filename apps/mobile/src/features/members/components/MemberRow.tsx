@@ -1,0 +1,56 @@
+import type { Member } from '@kinrelay/shared/members/memberSchemas';
+import { getMemberName } from '@kinrelay/shared/members/memberStatus';
+import { describeGrants } from '@kinrelay/shared/members/scopeAccess';
+import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { getServices } from '@/services/Services';
+import { useMemberDraft } from '../hooks/useMemberDraft';
+import { listMemberPills } from '../listMemberPills';
+
+interface MemberRowProps {
+  record: RecordSnapshot;
+  member: Member;
+  /** Defaults to a summary of the member's grants. */
+  description?: string;
+  onPress?: () => void;
+}
+
+export function MemberRow({
+  record,
+  member,
+  description = describeGrants(member.grants),
+  onPress,
+}: MemberRowProps): ReactNode {
+  const { hasUnsavedChanges } = useMemberDraft({ record, member });
+  const name = getMemberName(member);
+  const pills = listMemberPills(record, member, getServices().clock.now());
+  if (hasUnsavedChanges) {
+    pills.push({ label: 'Changes not saved', tone: 'warning' });
+  }
+  return (
+    <ListRow
+      title={name}
+      description={description}
+      leading={
+        member.state === 'invited' ? (
+          <IconTile icon="email-outline" tone="neutral" size={48} />
+        ) : (
+          <Avatar name={name} />
+        )
+      }
+      accessibilityLabel={[name, ...pills.map(({ label }) => label), description].join(', ')}
+      onPress={onPress}
+    >
+      <Row gap="xxs" isWrapping>
+        {pills.map((pill) => (
+          <StatusPill key={pill.label} {...pill} />
+        ))}
+      </Row>
+    </ListRow>
+  );
+}
