@@ -135,16 +135,70 @@ CREATE TABLE "letter_archives" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	"next_due_at" timestamp (3) with time zone,
+	"missed_count" integer DEFAULT 0 NOT NULL,
+	"paused_until" timestamp (3) with time zone,
+	"next_reminder_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "emergency_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "emergency_requests_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"state" text NOT NULL,
+	"warning_id" uuid,
+	"warned_at" timestamp (3) with time zone,
+	"owner_notified_at" timestamp (3) with time zone,
+	"decide_by" timestamp (3) with time zone NOT NULL,
+	"extension_count" integer DEFAULT 0 NOT NULL,
+	"next_evaluation_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "handoff_rules" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"member_id" uuid NOT NULL,
 	"trigger" text NOT NULL,
 	"release_at" timestamp (3) with time zone,
+	"is_advance_notice_sent" boolean DEFAULT false NOT NULL,
 	"interval_days" integer,
 	"grace_days" integer,
 	"is_denied_by_default" boolean DEFAULT false NOT NULL,
 	"state" text NOT NULL,
-	CONSTRAINT "handoff_rules_memberId_trigger_unique" UNIQUE("member_id","trigger")
+	"released_at" timestamp (3) with time zone,
+	"warning_id" uuid,
+	"warned_at" timestamp (3) with time zone,
+	"owner_notified_at" timestamp (3) with time zone,
+	"decide_by" timestamp (3) with time zone,
+	"extension_count" integer DEFAULT 0 NOT NULL,
+	"next_evaluation_at" timestamp (3) with time zone,
+	CONSTRAINT "handoff_rules_memberId_trigger_unique" UNIQUE("member_id","trigger"),
+	CONSTRAINT "scheduled_rule_has_date" CHECK (("trigger" = 'scheduled') = (release_at IS NOT NULL)),
+	CONSTRAINT "check_in_rule_has_period" CHECK (("trigger" = 'missed_checkin') = coalesce(interval_days > 0 AND grace_days >= 0, false))
+);
+--> statement-breakpoint
+CREATE TABLE "heartbeats" (
+	"process_role" text PRIMARY KEY NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	"recovered_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "ownership_transfers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"warning_id" uuid,
+	"warned_at" timestamp (3) with time zone,
+	"owner_notified_at" timestamp (3) with time zone,
+	"decide_by" timestamp (3) with time zone,
+	"extension_count" integer DEFAULT 0 NOT NULL,
+	"next_evaluation_at" timestamp (3) with time zone,
+	CONSTRAINT "ownership_transfers_memberId_unique" UNIQUE("member_id")
 );
 --> statement-breakpoint
 CREATE TABLE "record_keys" (
@@ -323,7 +377,14 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_record_id_care_records_id_fk" 
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letter_archives" ADD CONSTRAINT "letter_archives_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "emergency_requests" ADD CONSTRAINT "emergency_requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "emergency_requests" ADD CONSTRAINT "emergency_requests_warning_id_notifications_id_fk" FOREIGN KEY ("warning_id") REFERENCES "public"."notifications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handoff_rules" ADD CONSTRAINT "handoff_rules_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handoff_rules" ADD CONSTRAINT "handoff_rules_warning_id_notifications_id_fk" FOREIGN KEY ("warning_id") REFERENCES "public"."notifications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ownership_transfers" ADD CONSTRAINT "ownership_transfers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ownership_transfers" ADD CONSTRAINT "ownership_transfers_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ownership_transfers" ADD CONSTRAINT "ownership_transfers_warning_id_notifications_id_fk" FOREIGN KEY ("warning_id") REFERENCES "public"."notifications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_keys" ADD CONSTRAINT "record_keys_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wrapped_keys" ADD CONSTRAINT "wrapped_keys_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wrapped_keys" ADD CONSTRAINT "wrapped_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +426,20 @@ CREATE INDEX "documents_record_id_index" ON "documents" USING btree ("record_id"
 CREATE INDEX "documents_next_scan_at_index" ON "documents" USING btree ("next_scan_at") WHERE scan_state = 'pending';--> statement-breakpoint
 CREATE INDEX "stored_files_document_id_index" ON "stored_files" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "letter_archives_record_id_index" ON "letter_archives" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "check_ins_next_reminder_at_index" ON "check_ins" USING btree ("next_reminder_at");--> statement-breakpoint
+CREATE INDEX "emergency_requests_member_id_sequence_index" ON "emergency_requests" USING btree ("member_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_request_per_member" ON "emergency_requests" USING btree ("member_id") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "emergency_requests_next_evaluation_at_index" ON "emergency_requests" USING btree ("next_evaluation_at") WHERE next_evaluation_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "emergency_requests_warning_id_index" ON "emergency_requests" USING btree ("warning_id") WHERE warning_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "emergency_requests_owner_notified_at_index" ON "emergency_requests" USING btree ("owner_notified_at") WHERE owner_notified_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "handoff_rules_next_evaluation_at_index" ON "handoff_rules" USING btree ("next_evaluation_at") WHERE next_evaluation_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "handoff_rules_warning_id_index" ON "handoff_rules" USING btree ("warning_id") WHERE warning_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "handoff_rules_owner_notified_at_index" ON "handoff_rules" USING btree ("owner_notified_at") WHERE owner_notified_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "ownership_transfers_record_id_index" ON "ownership_transfers" USING btree ("record_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_claim_per_record" ON "ownership_transfers" USING btree ("record_id") WHERE state = 'claimed';--> statement-breakpoint
+CREATE INDEX "ownership_transfers_next_evaluation_at_index" ON "ownership_transfers" USING btree ("next_evaluation_at") WHERE next_evaluation_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "ownership_transfers_warning_id_index" ON "ownership_transfers" USING btree ("warning_id") WHERE warning_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "ownership_transfers_owner_notified_at_index" ON "ownership_transfers" USING btree ("owner_notified_at") WHERE owner_notified_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "wrapped_keys_user_id_index" ON "wrapped_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_record_id_index" ON "members" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint

@@ -1,0 +1,16 @@
+import { and, eq, exists, type SQL } from 'drizzle-orm';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import { members } from '../members/tables';
+import { handoffRules } from './tables';
+
+const releasedRules = alias(handoffRules, 'released_rules');
+
+/** SQL condition: one of the member's rules is in state `released`. */
+export function isMemberReleased(): SQL {
+  return exists(
+    new QueryBuilder({ casing: 'snake_case' })
+      .select({ id: releasedRules.id })
+      .from(releasedRules)
+      .where(and(eq(releasedRules.memberId, members.id), eq(releasedRules.state, 'released')))
+  );
+}

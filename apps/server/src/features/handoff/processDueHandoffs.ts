@@ -1,0 +1,101 @@
+import type { Availability, WindowInputs } from '@kinrelay/shared/handoff/responseWindow';
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../database/definePreparedQuery';
+import type { TransactionContext } from '../../database/runInTransaction';
+import type { Dependencies } from '../../dependencies';
+import { processEachRow } from '../../jobs/processEachRow';
+import { members } from '../members/tables';
+import { notifications } from '../notifications/tables';
+import { careRecords } from '../records/tables';
+import { getSuccessor, type Successor } from './getSuccessor';
+import { getAvailability, recordHeartbeat } from './heartbeats';
+import { listDueRows, type DueRow } from './listDueRows';
+import { processDueRequest } from './requests/processDueRequest';
+import { processDueRule } from './rules/processDueRule';
+import { emergencyRequests, handoffRules, ownershipTransfers, type WindowTable } from './tables';
+import { processDueTransfer } from './transfers/processDueTransfer';
+
+const CONCURRENT_BATCH_COUNT = 6;
+const BATCH_SIZE = 50;
+
+interface RowProcessor {
+  table: WindowTable;
+  processRow(
+    context: TransactionContext,
+    successor: Successor,
+    rowId: string,
+    inputs: WindowInputs
+  ): Promise<void>;
+}
+
+/** Transfers are first, because one cancels the rules that ran on the previous owner's clock. */
+const ROW_PROCESSORS: RowProcessor[] = [
+  { table: ownershipTransfers, processRow: processDueTransfer },
+  { table: emergencyRequests, processRow: processDueRequest },
+  { table: handoffRules, processRow: processDueRule },
+];
+
+/** Every writer of a hand-off row holds its record's lock, so that lock is the claim on the row. */
+const getRecordClaim = definePreparedQuery((database) =>
+  database
+    .select({ id: careRecords.id })
+    .from(members)
+    .innerJoin(careRecords, eq(careRecords.id, members.recordId))
+    .where(eq(members.id, sql.placeholder('memberId')))
+    .for('no key update', { of: careRecords, skipLocked: true })
+    .prepare('claim_handoff_record')
+);
+
+async function claimAndProcessRow(
+  context: TransactionContext,
+  { table, processRow }: RowProcessor,
+  { id, memberId }: DueRow,
+  availability: Availability
+): Promise<void> {
+  const { database, now } = context;
+  const [record] = await getRecordClaim(database).execute({ memberId });
+  if (!record) {
+    return;
+  }
+  // Read under the lock: the row may have a newer warning than when it was listed.
+  const [warning] = await database
+    .select({ settledAt: notifications.emailSettledAt })
+    .from(table)
+    .innerJoin(notifications, eq(notifications.id, table.warningId))
+    .where(eq(table.id, id));
+  const inputs = { ...availability, now, warningSettledAt: warning?.settledAt ?? null };
+  await processRow(context, await getSuccessor(context, memberId), id, inputs);
+}
+
+/** The worker's heartbeat comes first, so that its own outage is known before any deadline is read. */
+async function refreshAvailability(dependencies: Dependencies): Promise<Availability> {
+  await recordHeartbeat(dependencies, 'worker');
+  return getAvailability(dependencies);
+}
+
+/** Takes batches from `queue`, which concurrent callers share, until it is empty. */
+async function drainQueue(
+  dependencies: Dependencies,
+  processor: RowProcessor,
+  queue: DueRow[]
+): Promise<void> {
+  while (queue.length > 0) {
+    const batch = queue.splice(0, BATCH_SIZE);
+    const availability = await refreshAvailability(dependencies);
+    await processEachRow(dependencies, batch, (context, row) =>
+      claimAndProcessRow(context, processor, row, availability)
+    );
+  }
+}
+
+export async function processDueHandoffs(dependencies: Dependencies): Promise<void> {
+  const { recoveredAt } = await refreshAvailability(dependencies);
+  for (const processor of ROW_PROCESSORS) {
+    const queue = await listDueRows(dependencies, processor.table, recoveredAt);
+    await Promise.all(
+      Array.from({ length: CONCURRENT_BATCH_COUNT }, () =>
+        drainQueue(dependencies, processor, queue)
+      )
+    );
+  }
+}
