@@ -337,6 +337,24 @@ CREATE TABLE "sections" (
 	CONSTRAINT "sections_recordId_key_unique" UNIQUE("record_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"record_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"repeat" text NOT NULL,
+	"linked_id" uuid,
+	"scope" text,
+	"is_sensitive" boolean DEFAULT false NOT NULL,
+	"done" boolean NOT NULL,
+	"content" "bytea" NOT NULL,
+	"source_field" jsonb,
+	"source_document_id" uuid,
+	"next_notice_at" timestamp (3) with time zone,
+	CONSTRAINT "reminders_sourceDocumentId_unique" UNIQUE("source_document_id"),
+	CONSTRAINT "reminders_recordId_sourceField_unique" UNIQUE("record_id","source_field")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"record_id" uuid NOT NULL,
 	"key" uuid NOT NULL,
@@ -409,6 +427,8 @@ ALTER TABLE "safety_flags" ADD CONSTRAINT "safety_flags_updated_by_users_id_fk" 
 ALTER TABLE "safety_flags" ADD CONSTRAINT "safety_flags_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sections" ADD CONSTRAINT "sections_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sections" ADD CONSTRAINT "sections_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_source_document_id_documents_id_fk" FOREIGN KEY ("source_document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_versions" ADD CONSTRAINT "item_versions_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_versions" ADD CONSTRAINT "item_versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -458,6 +478,8 @@ CREATE INDEX "contacts_record_id_index" ON "contacts" USING btree ("record_id");
 CREATE INDEX "coverage_record_id_index" ON "coverage" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "medications_record_id_index" ON "medications" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "protocols_record_id_index" ON "protocols" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "reminders_linked_id_index" ON "reminders" USING btree ("linked_id");--> statement-breakpoint
+CREATE INDEX "reminders_next_notice_at_index" ON "reminders" USING btree ("next_notice_at");--> statement-breakpoint
 CREATE INDEX "item_versions_record_id_scope_sequence_index" ON "item_versions" USING btree ("record_id","scope","sequence");--> statement-breakpoint
 CREATE INDEX "item_versions_author_id_index" ON "item_versions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "record_copies_user_id_index" ON "record_copies" USING btree ("user_id");

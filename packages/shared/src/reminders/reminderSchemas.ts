@@ -10,7 +10,9 @@ import { RECORD_SCOPES } from '../records/scopes';
 import { REMINDER_REPEATS, REMINDER_TYPES } from './reminderTypes';
 
 export const MAX_REMINDER_COUNT = 5000;
-export const MAX_DAY_COUNT = 730;
+const MAX_DAY_COUNT = 730;
+
+export const REPEAT_DAYS_MESSAGE = 'Enter the number of days between repeats.';
 
 export const reminderSchema = z.object({
   id: idSchema,
@@ -61,7 +63,7 @@ export const REMINDER_FIELD_KEYS = editableFieldsSchema.keyof().options;
 
 export const reminderFieldsSchema = editableFieldsSchema.refine(
   ({ repeat, repeatDays }) => repeat !== 'days' || repeatDays !== null,
-  { path: ['repeatDays'], error: 'Enter the number of days between repeats.' }
+  { path: ['repeatDays'], error: REPEAT_DAYS_MESSAGE }
 );
 export type ReminderFields = z.infer<typeof reminderFieldsSchema>;
 

@@ -1,4 +1,7 @@
+import { MINUTE_MS } from '@kinrelay/shared/common/dates';
 import type { Job } from '../../jobs/Job';
+import { sendReminderNotices } from './sendReminderNotices';
 
-// PLACEHOLDER
-export const REMINDER_JOBS: Job[] = [];
+export const REMINDER_JOBS: Job[] = [
+  { name: 'send_reminder_notices', intervalMs: MINUTE_MS, run: sendReminderNotices },
+];
