@@ -1,0 +1,3 @@
+<resources>
+  <color name="accent">#2DD4BF</color>
+</resources>
