@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@dr.pogodin',
   '@notifee',
+  '@bacons',
   '@noble',
   '@scure',
   '@panva',

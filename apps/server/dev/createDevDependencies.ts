@@ -6,6 +6,7 @@ import { createLogger } from '../src/services/logging/createLogger';
 import { SmtpMailer } from '../src/services/mail/SmtpMailer';
 import { PostgresPushService } from '../src/services/push/PostgresPushService';
 import type { AdjustableClock } from './AdjustableClock';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier';
 import { FakeVirusScanner } from './FakeVirusScanner';
 
 export const DEV_CONTENT_KEYS = `1:${Buffer.alloc(32, 'development key').toString('base64')}`;
@@ -46,5 +47,6 @@ export function createDevDependencies(options: DevOptions): DevDependencies {
     pushService: new PostgresPushService(database.$client, logger),
     fileStorage: new DiskFileStorage(options.storageDirectory),
     virusScanner: new FakeVirusScanner(),
+    receiptVerifier: fakeReceiptVerifier,
   };
 }

@@ -85,12 +85,33 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "store_notifications" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_transactions" (
+	"transaction_id" text PRIMARY KEY NOT NULL,
+	"original_transaction_id" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"product_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"grace_expires_at" timestamp (3) with time zone,
+	"is_revoked" boolean NOT NULL,
+	"is_upgraded" boolean NOT NULL,
+	"signed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
-	"owner_id" uuid PRIMARY KEY NOT NULL,
 	"plan" text NOT NULL,
 	"status" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	"store_product_id" text
+	"store_product_id" text,
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"trial_ends_at" timestamp (3) with time zone,
+	"is_trial_warning_sent" boolean DEFAULT false NOT NULL,
+	"granted_plan" text,
+	"grant_ends_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "deleted_documents" (
@@ -389,6 +410,7 @@ ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk"
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_sign_ins" ADD CONSTRAINT "pending_sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_transactions" ADD CONSTRAINT "store_transactions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_documents" ADD CONSTRAINT "deleted_documents_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -441,6 +463,9 @@ CREATE INDEX "audit_events_record_id_actor_id_kind_at_sequence_index" ON "audit_
 CREATE INDEX "one_time_codes_email_purpose_index" ON "one_time_codes" USING btree ("email","purpose");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "store_transactions_owner_id_index" ON "store_transactions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "store_transactions_original_transaction_id_index" ON "store_transactions" USING btree ("original_transaction_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_expires_at_index" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."status" <> 'lapsed';--> statement-breakpoint
 CREATE INDEX "deleted_documents_record_id_index" ON "deleted_documents" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "documents_record_id_index" ON "documents" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "documents_next_scan_at_index" ON "documents" USING btree ("next_scan_at") WHERE scan_state = 'pending';--> statement-breakpoint

@@ -27,12 +27,14 @@ import { registerSyncRoutes } from './features/sync/routes';
 import { registerAccessPolicies } from './http/accessPolicy';
 import { NotFoundError } from './http/errors';
 import { handleError } from './http/handleError';
+import { registerHealthRoutes } from './http/healthRoutes';
 import type { Router } from './http/Router';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
 
 const ROUTE_REGISTRARS: ((router: Router, dependencies: Dependencies) => void | Promise<void>)[] = [
+  registerHealthRoutes,
   registerAuthRoutes,
   registerRecordRoutes,
   registerSyncRoutes,

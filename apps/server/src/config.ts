@@ -28,6 +28,10 @@ const configSchema = z
     CLAMD_HOST: z.string().min(1),
     CLAMD_PORT: z.coerce.number().int().default(3310),
     ANDROID_PASSKEY_ORIGINS: listSchema.default([]),
+    APPLE_ROOT_CERTIFICATE_PATH: z.string().min(1).optional(),
+    APP_STORE_ENVIRONMENTS: listSchema
+      .pipe(z.array(z.enum(['Production', 'Sandbox'])))
+      .default(['Production']),
     TRUSTED_PROXIES: listSchema.default(['loopback']),
     MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(3000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),

@@ -1,3 +1,5 @@
+import { X509Certificate } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import type { Config } from './config';
 import { createDatabase } from './database/database';
 import type { Dependencies } from './dependencies';
@@ -8,6 +10,7 @@ import type { FileStorage } from './services/fileStorage/FileStorage';
 import { createLogger } from './services/logging/createLogger';
 import { SmtpMailer } from './services/mail/SmtpMailer';
 import { PostgresPushService } from './services/push/PostgresPushService';
+import { AppStoreReceiptVerifier } from './services/receiptVerifier/AppStoreReceiptVerifier';
 import { ClamdVirusScanner } from './services/virusScanner/ClamdVirusScanner';
 
 async function createFileStorage(config: Config): Promise<FileStorage> {
@@ -30,6 +33,9 @@ export async function createDependencies(config: Config): Promise<Dependencies> 
   const logger = createLogger(config.LOG_LEVEL);
   const database = createDatabase(config.DATABASE_URL, logger);
   const { origin, hostname } = new URL(config.PUBLIC_URL);
+  const appleRootCertificate = config.APPLE_ROOT_CERTIFICATE_PATH
+    ? new X509Certificate(await readFile(config.APPLE_ROOT_CERTIFICATE_PATH))
+    : undefined;
   return {
     settings: {
       publicUrl: origin,
@@ -47,5 +53,9 @@ export async function createDependencies(config: Config): Promise<Dependencies> 
     pushService: new PostgresPushService(database.$client, logger),
     fileStorage: await createFileStorage(config),
     virusScanner: new ClamdVirusScanner({ host: config.CLAMD_HOST, port: config.CLAMD_PORT }),
+    receiptVerifier: new AppStoreReceiptVerifier(
+      appleRootCertificate,
+      config.APP_STORE_ENVIRONMENTS
+    ),
   };
 }

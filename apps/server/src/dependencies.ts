@@ -5,6 +5,7 @@ import type { KeyRing } from './services/encryption/KeyRing';
 import type { FileStorage } from './services/fileStorage/FileStorage';
 import type { Mailer } from './services/mail/Mailer';
 import type { PushService } from './services/push/PushService';
+import type { ReceiptVerifier } from './services/receiptVerifier/ReceiptVerifier';
 import type { VirusScanner } from './services/virusScanner/VirusScanner';
 
 export interface Settings {
@@ -30,4 +31,5 @@ export interface Dependencies {
   pushService: PushService;
   fileStorage: FileStorage;
   virusScanner: VirusScanner;
+  receiptVerifier: ReceiptVerifier;
 }

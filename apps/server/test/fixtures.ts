@@ -91,6 +91,7 @@ export async function setSubscriptionFixture(server, owner, overrides = {}) {
   const values = {
     plan: 'family',
     status: 'active',
+    trialEndsAt: new Date(0),
     expiresAt: addMilliseconds(server.clock.now(), 3650 * DAY_MS),
     ...overrides,
   };

@@ -1,5 +1,6 @@
+import { storeKit } from '@kinrelay/store-kit';
 import { Platform } from 'react-native';
-import { nativeBilling } from './billing/nativeBilling';
+import { StoreKitBilling } from './billing/StoreKitBilling';
 import { nativeBiometrics } from './biometrics/nativeBiometrics';
 import { nativeCredentialStore } from './credentialStore/nativeCredentialStore';
 import { nativeDatePicker } from './datePicker/nativeDatePicker';
@@ -26,7 +27,7 @@ export function createNativeServices(apiUrl: string): Services {
     apiUrl,
     deviceName: getDeviceName(),
     clock: { now: () => new Date() },
-    billing: nativeBilling,
+    billing: new StoreKitBilling(storeKit),
     biometrics: nativeBiometrics,
     credentialStore: nativeCredentialStore,
     datePicker: nativeDatePicker,

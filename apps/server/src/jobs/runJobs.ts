@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import type { Dependencies } from '../dependencies';
 import { AUTH_JOBS } from '../features/auth/jobs';
+import { BILLING_JOBS } from '../features/billing/jobs';
 import { DOCUMENT_JOBS } from '../features/documents/jobs';
 import { DRILL_JOBS } from '../features/drills/jobs';
 import { EXPORT_JOBS } from '../features/exports/jobs';
@@ -16,6 +17,7 @@ import type { Job } from './Job';
 /** Delivery is last, so that one pass in this order also sends what the other jobs enqueue. */
 export const JOBS: Job[] = [
   ...AUTH_JOBS,
+  ...BILLING_JOBS,
   ...MEMBER_JOBS,
   ...KEY_JOBS,
   ...HANDOFF_JOBS,

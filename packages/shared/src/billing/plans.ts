@@ -27,3 +27,22 @@ export function getEffectiveStatus(
 ): SubscriptionStatus {
   return subscription.expiresAt <= now ? 'lapsed' : subscription.status;
 }
+
+export const PAID_PLANS = ['family', 'guardian'] as const;
+export type PaidPlan = (typeof PAID_PLANS)[number];
+
+export const PLAN_NAMES: Record<Plan, string> = {
+  none: 'No plan',
+  family: 'Family',
+  guardian: 'Guardian',
+};
+
+/** The yearly auto-renewing subscriptions, which share one subscription group in the store. */
+export const STORE_PRODUCT_IDS: Record<PaidPlan, string> = {
+  family: 'app.kinrelay.family.yearly',
+  guardian: 'app.kinrelay.guardian.yearly',
+};
+
+export function findProductPlan(productId: string): PaidPlan | undefined {
+  return PAID_PLANS.find((plan) => STORE_PRODUCT_IDS[plan] === productId);
+}

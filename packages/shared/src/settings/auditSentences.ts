@@ -1,3 +1,11 @@
 import type { AuditSentences } from '../audit/auditTypes';
 
-export const SETTINGS_AUDIT_SENTENCES = {} satisfies AuditSentences;
+export const SETTINGS_AUDIT_SENTENCES = {
+  'archive.exported': ({ actorName }) => `${actorName} exported the whole record.`,
+  'account_deletion.requested': ({ actorName }) =>
+    `${actorName} asked to delete their account and this record.`,
+  'account_deletion.cancelled': ({ actorName }) =>
+    `${actorName} cancelled the deletion of their account.`,
+  'member_account.deleted': ({ targetLabel }) =>
+    `${targetLabel} deleted their account and left the circle.`,
+} satisfies AuditSentences;

@@ -7,8 +7,7 @@ import {
 } from '@kinrelay/shared/billing/plans';
 import { addMilliseconds, DAY_MS } from '@kinrelay/shared/common/dates';
 import type { TransactionContext } from '../../database/runInTransaction';
-import { getOnlyRow } from '../../database/getOnlyRow';
-import { subscriptions } from './tables';
+import { lockSubscriptionRow, refreshSubscription } from './refreshSubscription';
 
 export interface LockedSubscription {
   plan: Plan;
@@ -18,26 +17,20 @@ export interface LockedSubscription {
 
 /**
  * Locks the owner's subscription row until the transaction ends, so that concurrent requests count
- * against a limit one at a time. An owner with no row starts the one Family trial.
+ * against a limit one at a time. The first call for an owner starts the one Family trial.
  */
 export async function lockSubscription(
-  { database, now }: TransactionContext,
+  context: TransactionContext,
   ownerId: string
 ): Promise<LockedSubscription> {
-  const subscription = await database
-    .insert(subscriptions)
-    .values({
-      ownerId,
-      plan: 'family',
-      status: 'trial',
-      expiresAt: addMilliseconds(now, TRIAL_DAYS * DAY_MS),
-    })
-    .onConflictDoUpdate({ target: subscriptions.ownerId, set: { ownerId } })
-    .returning()
-    .then(getOnlyRow);
+  let subscription = await lockSubscriptionRow(context, ownerId);
+  if (!subscription.trialEndsAt) {
+    const trialEndsAt = addMilliseconds(context.now, TRIAL_DAYS * DAY_MS);
+    subscription = await refreshSubscription(context, { ...subscription, trialEndsAt });
+  }
   return {
     plan: subscription.plan,
     limits: PLAN_LIMITS[subscription.plan],
-    isLapsed: getEffectiveStatus(subscription, now) === 'lapsed',
+    isLapsed: getEffectiveStatus(subscription, context.now) === 'lapsed',
   };
 }

@@ -1,4 +1,7 @@
+import { HOUR_MS } from '@kinrelay/shared/common/dates';
 import type { Job } from '../../jobs/Job';
+import { deleteDueAccounts } from './deleteDueAccounts';
 
-// PLACEHOLDER
-export const SETTINGS_JOBS: Job[] = [];
+export const SETTINGS_JOBS: Job[] = [
+  { name: 'delete_due_accounts', intervalMs: HOUR_MS, run: deleteDueAccounts },
+];

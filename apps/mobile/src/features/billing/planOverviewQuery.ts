@@ -1,0 +1,3 @@
+import { fetchPlanOverview } from '@/services/api/endpoints/billing';
+
+export const PLAN_OVERVIEW_QUERY = { queryKey: ['planOverview'], queryFn: fetchPlanOverview };
