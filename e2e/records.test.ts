@@ -2,6 +2,7 @@ import { buildDemoRecord } from '@kinrelay/shared/dev/demoRecord';
 import { expect } from '@playwright/test';
 import {
   createTestImage,
+  listVisibleDocuments,
   uploadDocumentFixture,
   uploadPhotoFixture,
 } from '../apps/server/test/documentFixtures';
@@ -25,7 +26,7 @@ async function createReadyRecord(server) {
   }
   await createMemberFixture(server, recordId, { role: 'successor' });
   await uploadPhotoFixture(owner, recordId);
-  await server.runJobs();
+  await expect.poll(async () => (await fetchRecord(owner, recordId)).badge).toBe(true);
   return { owner, recordId };
 }
 
@@ -60,7 +61,9 @@ test('check 5: on a lapsed plan, fields are read-only and the vault still opens 
     fileName: 'Sleep study.png',
     content: await createTestImage().png().toBuffer(),
   });
-  await server.runJobs();
+  await expect
+    .poll(() => listVisibleDocuments(owner, recordId))
+    .toMatchObject([{ scanState: 'clean' }]);
   await setSubscriptionFixture(server, owner, { status: 'lapsed' });
 
   const phone = await openPhone(owner, `records/${recordId}`);

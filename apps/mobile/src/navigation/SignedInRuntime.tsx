@@ -4,6 +4,7 @@ import { BillingRuntime } from '@/features/billing/components/BillingRuntime';
 import { DocumentRuntime } from '@/features/documents/components/DocumentRuntime';
 import { KeyRuntime } from '@/features/keys/components/KeyRuntime';
 import { NotificationRuntime } from '@/features/notifications/components/NotificationRuntime';
+import { RecordRuntime } from '@/features/records/components/RecordRuntime';
 import { SyncRuntime } from '@/features/sync/components/SyncRuntime';
 
 /** Each feature's background work and app-wide dialogs, mounted while a user is signed in. */
@@ -15,6 +16,7 @@ export function SignedInRuntime(): ReactNode {
       <DocumentRuntime />
       <KeyRuntime />
       <NotificationRuntime />
+      <RecordRuntime />
       <SyncRuntime />
     </>
   );

@@ -50,8 +50,7 @@ export function ScalarField({ editor, fieldKey, declaration, row }: ScalarFieldP
         scope={editor.target.scope}
         rowId={row?.rowId ?? editor.target.itemId}
         fieldKey={fieldKey}
-        label={label}
-        help={error ?? help}
+        {...fieldProps}
         isMultiline={declaration.type === 'longText'}
         ciphertext={text}
         onChange={setValue}
