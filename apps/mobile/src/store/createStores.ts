@@ -12,17 +12,26 @@ const STORE_FORMAT_VERSION = 1;
 
 const hydrateCallbacks: (() => Promise<void>)[] = [];
 const resetCallbacks: (() => void)[] = [];
+const rewriteCallbackByName = new Map<string, () => void>();
 
 /** Names the stored values whose latest write failed, as on a full disk. */
 export const useStorageErrorStore = create<{ failedNames: string[] }>(() => ({ failedNames: [] }));
 
+export function clearStorageError(name: string): void {
+  useStorageErrorStore.setState(({ failedNames }) => ({
+    failedNames: failedNames.filter((failedName) => failedName !== name),
+  }));
+}
+
 /** Records the result of `write` in `useStorageErrorStore`. Never rejects. */
-export async function trackStorageWrite(name: string, write: Promise<void>): Promise<void> {
-  const [{ status }] = await Promise.allSettled([write]);
-  useStorageErrorStore.setState(({ failedNames }) => {
-    const otherNames = failedNames.filter((failedName) => failedName !== name);
-    return { failedNames: status === 'rejected' ? [...otherNames, name] : otherNames };
-  });
+export function trackStorageWrite(name: string, write: Promise<void>): Promise<void> {
+  return write.then(
+    () => clearStorageError(name),
+    () =>
+      useStorageErrorStore.setState(({ failedNames }) => ({
+        failedNames: [...new Set([...failedNames, name])],
+      }))
+  );
 }
 
 function createEncryptedStorage<State>(): PersistStorage<State> {
@@ -50,6 +59,7 @@ export function createPersistedStore<State extends object>(
       },
     })
   );
+  rewriteCallbackByName.set(name, () => store.setState({}));
   hydrateCallbacks.push(async () => {
     await store.persist.rehydrate();
     // zustand swallows a read error, and the next write would then replace the stored state.
@@ -79,6 +89,12 @@ export function createUserStore<State extends object>(initialState: State): Stor
 
 export async function hydrateStores(): Promise<void> {
   await Promise.all(hydrateCallbacks.map((hydrateStore) => hydrateStore()));
+}
+
+export function rewriteUnsavedStores(): void {
+  useStorageErrorStore
+    .getState()
+    .failedNames.forEach((name) => rewriteCallbackByName.get(name)?.());
 }
 
 export function resetUserStores(): void {

@@ -13,7 +13,7 @@ import {
 } from '@/services/encryptedStorage/encryptedStorage';
 import { getRecordFilesDirectory } from '@/services/fileCache/cachePaths';
 import { getServices } from '@/services/Services';
-import { trackStorageWrite } from './createStores';
+import { clearStorageError, trackStorageWrite, useStorageErrorStore } from './createStores';
 import { queryClient } from './queryClient';
 import { getQueuedEdits, saveQueuedEdits } from './useEditQueueStore';
 import { findSnapshot, useRecordCacheStore, useRecordIndexStore } from './useRecordCacheStore';
@@ -41,6 +41,19 @@ function publishSnapshot({ snapshot, etag }: TaggedSnapshot): void {
     ),
     etagByRecordId: { ...etagByRecordId, [snapshot.id]: etag },
   }));
+}
+
+function writeSnapshot(file: TaggedSnapshot): Promise<void> {
+  const fileName = getFileName(file.snapshot.id);
+  return trackStorageWrite(fileName, writeEncryptedJson(fileName, file));
+}
+
+export function rewriteUnsavedSnapshots(): void {
+  const { failedNames } = useStorageErrorStore.getState();
+  const { snapshots, etagByRecordId } = useRecordCacheStore.getState();
+  for (const snapshot of snapshots.filter(({ id }) => failedNames.includes(getFileName(id)))) {
+    void writeSnapshot({ snapshot, etag: etagByRecordId[snapshot.id] });
+  }
 }
 
 /** An unreadable file is skipped: the other records still open, and the next sync replaces it. */
@@ -76,9 +89,8 @@ export async function saveSnapshot(file: TaggedSnapshot): Promise<void> {
     await removeDerivedData(snapshot.id, snapshot);
   }
   if (isCacheCurrent()) {
-    const fileName = getFileName(snapshot.id);
     publishSnapshot(file);
-    await trackStorageWrite(RECORDS_DIRECTORY, writeEncryptedJson(fileName, file));
+    await writeSnapshot(file);
   }
 }
 
@@ -88,6 +100,7 @@ export async function removeCachedRecord(recordId: string): Promise<void> {
     etagByRecordId: { ...etagByRecordId, [recordId]: undefined },
   }));
   await removeEncryptedJson(getFileName(recordId));
+  clearStorageError(getFileName(recordId));
   await removeDerivedData(recordId, null);
   // Last, so that an interrupted removal is repeated.
   useRecordIndexStore.setState(({ syncedAtByRecordId }) => {
@@ -108,6 +121,7 @@ export async function removeEndedRecords(): Promise<void> {
 /** For sign-out: removes every cached record and queued edit, and abandons a running sync. */
 export async function clearRecordCache(): Promise<void> {
   cacheGeneration += 1;
+  useStorageErrorStore.setState({ failedNames: [] });
   useRecordCacheStore.setState(useRecordCacheStore.getInitialState());
   useRecordIndexStore.setState({ syncedAtByRecordId: {} });
   await Promise.all([saveQueuedEdits([]), removeEncryptedJson(RECORDS_DIRECTORY)]);

@@ -2,10 +2,12 @@ import { hasErrorCode } from '@kinrelay/shared/common/CodedError';
 import { removeSyncedEdits } from '@kinrelay/shared/sync/queuedEdits';
 import { fetchSnapshot, listRecordIds } from '@/services/api/endpoints/sync';
 import { createSerialRunner } from './createSerialRunner';
+import { rewriteUnsavedStores } from './createStores';
 import {
   createCacheGuard,
   markRecordSynced,
   removeCachedRecord,
+  rewriteUnsavedSnapshots,
   saveSnapshot,
 } from './recordCache';
 import { sendUnreportedViews } from './recordViews';
@@ -63,6 +65,7 @@ async function refreshEveryRecord(): Promise<void> {
   const listedIds = await listRecordIds();
   const cachedIds = Object.keys(useRecordIndexStore.getState().syncedAtByRecordId);
   const refreshes = [...new Set([...listedIds, ...cachedIds])].map(refreshRecord);
+  // One failing record is reported only after the others have been refreshed.
   await Promise.allSettled(refreshes);
   await Promise.all(refreshes);
 }
@@ -83,6 +86,8 @@ const refreshRecordCache = createSerialRunner(async () => {
  * this call has ended. Never rejects.
  */
 export async function syncRecords(): Promise<void> {
+  rewriteUnsavedStores();
+  rewriteUnsavedSnapshots();
   await sendQueuedEdits();
   await Promise.all([refreshRecordCache(), sendUnreportedViews()]);
 }

@@ -2,7 +2,7 @@ import type { Grant } from '../members/grants';
 import { canReadScope, type Permissions } from '../members/permissions';
 import type { FieldValues, GroupRow } from '../records/fieldDeclarations';
 import type { FieldChanges } from '../records/itemEdits';
-import { RECORD_SCOPES } from '../records/scopes';
+import { RECORD_SCOPES, SCOPE_LABELS } from '../records/scopes';
 import { indexRows, pickChangedFields } from './fieldDifferences';
 import { isItemEdit, type QueuedEdit, type RecordEdit } from './queuedEdits';
 
@@ -73,6 +73,7 @@ export function redactInaccessibleEdits(
       {
         ...entry,
         edit: redactEdit(edit),
+        title: isItemEdit(edit) ? SCOPE_LABELS[edit.scope] : entry.title,
         status: { state: 'refused', code: 'access_ended', details: {} },
       },
     ];

@@ -94,11 +94,15 @@ export function applyPendingEdits(snapshot: RecordSnapshot, entries: QueuedEdit[
   const edits = appliedEntries.map((entry) => entry.edit);
   const content = applyItemEdits(snapshot, appliedEntries);
   const identity = content.forms.identity?.fields;
+  const isPhotoDeleted = edits.some(
+    (edit) => edit.type === 'deleteDocument' && edit.documentId === snapshot.photoDocId
+  );
   const record = {
     ...snapshot,
     ...content,
     name: identity?.name || snapshot.name,
     timeZone: identity?.timeZone || snapshot.timeZone,
+    photoDocId: isPhotoDeleted ? null : snapshot.photoDocId,
     reminders: applyReminderEdits(snapshot.reminders, edits.filter(isReminderEdit)),
     documents: applyDocumentEdits(snapshot.documents, edits.filter(isDocumentEdit)),
   };

@@ -13,12 +13,14 @@ import {
 } from './queuedEdits';
 
 /** After this many failures, edits of other items are sent ahead of the failing one. */
-const MAX_BLOCKING_FAILURE_COUNT = 2;
+export const MAX_BLOCKING_FAILURE_COUNT = 2;
 /** Each save encrypts the whole queue. An unsaved acknowledgement only costs a repeated request. */
 const MAX_UNSAVED_STATUS_COUNT = 50;
-const MAX_RETRY_DELAY_MS = 300 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 /** 0 is a network error. After a 401, `canSend` is false until the user signs in again. */
 const RETRIED_STATUS_CODES = [0, 401, 408, 429];
+/** Neither is a verdict on the edit. The first also stands for any response from a proxy. */
+const RETRIED_ERROR_CODES = ['service_unavailable', 'mfa_enrolment_required'];
 
 export interface EditFailure {
   statusCode: number;
@@ -46,7 +48,7 @@ function getResultStatus(entry: QueuedEdit, result: EditResponse | EditFailure):
   if (
     statusCode >= 500 ||
     RETRIED_STATUS_CODES.includes(statusCode) ||
-    code === 'service_unavailable'
+    RETRIED_ERROR_CODES.includes(code)
   ) {
     return { state: 'sending', failureCount: getFailureCount(entry) + 1 };
   }
@@ -75,7 +77,7 @@ export async function replayEditQueue(queue: EditQueueDependencies): Promise<voi
     }
     const entries = queue.getEntries().map((entry) => {
       const status = unsavedStatuses.get(entry.id);
-      return status ? { ...entry, status } : entry;
+      return status && isPending(entry) ? { ...entry, status } : entry;
     });
     unsavedStatuses.clear();
     await queue.saveEntries(entries);

@@ -1,4 +1,5 @@
-import { isPending, needsDecision } from '@kinrelay/shared/sync/queuedEdits';
+import { getFailureCount, isPending, needsDecision } from '@kinrelay/shared/sync/queuedEdits';
+import { MAX_BLOCKING_FAILURE_COUNT } from '@kinrelay/shared/sync/replayEditQueue';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { syncRecords } from '@/store/syncRecords';
 import { useEditQueueStore } from '@/store/useEditQueueStore';
 import { useSessionStore } from '@/store/useSessionStore';
 import { DecisionCard } from '../components/DecisionCard';
+import { DiscardEditButton } from '../components/DiscardEditButton';
 import { EditDetails } from '../components/EditDetails';
 import { LastSyncedText } from '../components/LastSyncedText';
 import { QueuedEditCard } from '../components/QueuedEditCard';
@@ -59,6 +61,9 @@ export function SyncStatusScreen(): ReactNode {
             {pendingEntries.slice(0, MAX_LISTED_EDIT_COUNT).map((entry) => (
               <QueuedEditCard key={entry.id} entry={entry}>
                 <EditDetails recordId={entry.recordId} edit={entry.edit} />
+                {getFailureCount(entry) > MAX_BLOCKING_FAILURE_COUNT && (
+                  <DiscardEditButton entry={entry} label="Stop trying" />
+                )}
               </QueuedEditCard>
             ))}
             {unlistedCount > 0 && (
