@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinrelay/shared/common/dates';
 import { eq } from 'drizzle-orm';
-import { afterEach, describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createTestServer } from '../../../../test/createTestServer';
 import {
   createRecordFixture,
@@ -16,12 +16,15 @@ import {
   runJobsAfter,
   simulateOutage,
 } from '../../../../test/handoffFixtures';
+import { createLogger } from '../../../services/logging/createLogger';
 import { users } from '../../auth/tables';
 import { careRecords } from '../../records/tables';
-import { getHandoffJobHeartbeat, recordHeartbeat } from '../heartbeats';
+import { getAvailability, getHandoffJobHeartbeat, recordHeartbeat } from '../heartbeats';
 import { heartbeats } from '../tables';
 
-const server = await createTestServer();
+// The API's heartbeat timer would otherwise end a simulated outage.
+vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+const server = await createTestServer({ logger: createLogger('error') });
 
 // The rules of earlier tests would otherwise keep sending e-mail as the clock advances.
 afterEach(() => server.database.delete(careRecords));
@@ -329,4 +332,14 @@ it('reports when the job last ran', async () => {
   const heartbeatAt = await getHandoffJobHeartbeat(server.dependencies);
 
   expect(heartbeatAt).toEqual(server.clock.now());
+});
+
+it("records the API's heartbeat every 15 seconds", async () => {
+  server.clock.offsetMs += 15_000;
+
+  vi.advanceTimersByTime(15_000);
+
+  await expect
+    .poll(() => getAvailability(server.dependencies))
+    .toMatchObject({ apiHeartbeatAt: server.clock.now() });
 });
