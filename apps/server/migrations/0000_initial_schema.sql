@@ -156,6 +156,18 @@ CREATE TABLE "letter_archives" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "review_prompts" (
+	"record_id" uuid PRIMARY KEY NOT NULL,
+	"prompted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sheet_prints" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"content" "bytea" NOT NULL,
+	"printed_at" timestamp (3) with time zone NOT NULL,
+	"checked_revision" integer
+);
+--> statement-breakpoint
 CREATE TABLE "check_ins" (
 	"owner_id" uuid PRIMARY KEY NOT NULL,
 	"last_at" timestamp (3) with time zone NOT NULL,
@@ -376,6 +388,31 @@ CREATE TABLE "reminders" (
 	CONSTRAINT "reminders_recordId_sourceField_unique" UNIQUE("record_id","source_field")
 );
 --> statement-breakpoint
+CREATE TABLE "shift_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "shift_notes_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_plan_assignments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"content" "bytea" NOT NULL,
+	"checked_revision" integer,
+	CONSTRAINT "staff_plan_assignments_planId_memberId_unique" UNIQUE("plan_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"record_id" uuid NOT NULL,
+	"content" "bytea" NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"record_id" uuid NOT NULL,
 	"key" uuid NOT NULL,
@@ -417,6 +454,8 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_record_id_care_records_id_fk" 
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letter_archives" ADD CONSTRAINT "letter_archives_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_prompts" ADD CONSTRAINT "review_prompts_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sheet_prints" ADD CONSTRAINT "sheet_prints_id_care_records_id_fk" FOREIGN KEY ("id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "emergency_requests" ADD CONSTRAINT "emergency_requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "emergency_requests" ADD CONSTRAINT "emergency_requests_warning_id_notifications_id_fk" FOREIGN KEY ("warning_id") REFERENCES "public"."notifications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -451,6 +490,10 @@ ALTER TABLE "sections" ADD CONSTRAINT "sections_updated_by_users_id_fk" FOREIGN 
 ALTER TABLE "sections" ADD CONSTRAINT "sections_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_source_document_id_documents_id_fk" FOREIGN KEY ("source_document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_notes" ADD CONSTRAINT "shift_notes_plan_id_staff_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."staff_plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_plan_assignments" ADD CONSTRAINT "staff_plan_assignments_plan_id_staff_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."staff_plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_plan_assignments" ADD CONSTRAINT "staff_plan_assignments_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_plans" ADD CONSTRAINT "staff_plans_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_versions" ADD CONSTRAINT "item_versions_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_versions" ADD CONSTRAINT "item_versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -505,6 +548,9 @@ CREATE INDEX "medications_record_id_index" ON "medications" USING btree ("record
 CREATE INDEX "protocols_record_id_index" ON "protocols" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "reminders_linked_id_index" ON "reminders" USING btree ("linked_id");--> statement-breakpoint
 CREATE INDEX "reminders_next_notice_at_index" ON "reminders" USING btree ("next_notice_at");--> statement-breakpoint
+CREATE INDEX "shift_notes_plan_id_sequence_index" ON "shift_notes" USING btree ("plan_id","sequence");--> statement-breakpoint
+CREATE INDEX "staff_plan_assignments_member_id_index" ON "staff_plan_assignments" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "staff_plans_record_id_index" ON "staff_plans" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "item_versions_record_id_scope_sequence_index" ON "item_versions" USING btree ("record_id","scope","sequence");--> statement-breakpoint
 CREATE INDEX "item_versions_author_id_index" ON "item_versions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "record_copies_user_id_index" ON "record_copies" USING btree ("user_id");

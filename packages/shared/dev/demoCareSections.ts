@@ -86,9 +86,7 @@ export function buildDemoCareSections(today: string): {
       liquidConsistency: 'level_0',
       mealAssistanceLevel: 'supervision',
       mealInstructions: 'He eats fast. Serve half at a time, cut small, and sit with him.',
-      restrictedFoods: addRowIds([
-        { name: 'Whole grapes, hot dogs and popcorn', reason: 'choking' },
-      ]),
+      restrictedFoods: addRowIds([{ name: 'Grapes, hot dogs and popcorn', reason: 'choking' }]),
       preferredFoods: 'Arroz con pollo, applesauce and vanilla yogurt.',
       hydrationInstructions: 'Three refills of his green bottle a day.',
       nextSwallowEvaluationOn: addDays(today, 96),

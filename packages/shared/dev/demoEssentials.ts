@@ -30,7 +30,7 @@ export const DEMO_SAFETY: ScopeValues<'safety'> = {
 };
 
 function buildDemoMedications(today: string): ScopeValues<'medications'>[] {
-  const prescriber = 'Dr. Linh Nguyễn';
+  const prescriber = 'Dr. Nguyễn';
   return [
     {
       name: 'Levetiracetam (Keppra)',
@@ -39,7 +39,7 @@ function buildDemoMedications(today: string): ScopeValues<'medications'>[] {
       schedule: '8 AM and 8 PM',
       route: 'By mouth',
       purpose: 'Seizures',
-      instructions: 'In a spoonful of applesauce. If he misses a dose, call neurology.',
+      instructions: 'In applesauce. If he misses a dose, call neurology.',
       prescriber,
       refillDue: addDays(today, 5),
     },
@@ -50,7 +50,7 @@ function buildDemoMedications(today: string): ScopeValues<'medications'>[] {
       schedule: '8 AM',
       route: 'By mouth',
       purpose: 'Anxiety',
-      prescriber: 'Dr. Anita Rao',
+      prescriber: 'Dr. Rao',
       refillDue: addDays(today, 19),
     },
     {
@@ -98,7 +98,7 @@ function buildDemoMedications(today: string): ScopeValues<'medications'>[] {
       dailyMaximum: '2 sprays',
       route: 'One spray in one nostril',
       purpose: 'Stopping a seizure',
-      instructions: 'No second spray if he has trouble breathing or is very sleepy.',
+      instructions: 'No second spray if he is very sleepy or breathing badly.',
       prescriber,
       refillDue: addDays(today, 140),
     },

@@ -19,6 +19,7 @@ import { listContentFields } from '../records/scopeFields';
 import { SCOPE_LABELS, type FormScope } from '../records/scopes';
 import type { DocumentBlock, SectionSource } from './documentModel';
 import { buildEntry, buildMissingBlock, buildPhrase, fillEmptyBlocks } from './blockBuilders';
+import { getPrintedLabel } from './printedLabels';
 
 /** Fields that are printed even while unanswered, because silence would read as "no". */
 const ALWAYS_SHOWN_KEYS: Partial<Record<FormScope, string[]>> = {
@@ -59,8 +60,11 @@ export function buildFieldsEntry(
   );
 }
 
-function buildFieldBlocks([key, declaration]: FieldEntry, fields: FieldValues): DocumentBlock[] {
-  const { label } = declaration;
+function buildFieldBlocks(
+  label: string,
+  [key, declaration]: FieldEntry,
+  fields: FieldValues
+): DocumentBlock[] {
   if (declaration.type === 'group') {
     const rows = getAnsweredRows(fields[key]);
     return [
@@ -82,12 +86,12 @@ export function buildFormBlocks(
 ): DocumentBlock[] {
   const fields: FieldValues = forms[scope]?.fields ?? {};
   const entries = listContentFields(scope).filter(includesField);
-  const label = (entries.length === 1 && entries[0]?.[1].label) || SCOPE_LABELS[scope];
+  const selectionLabel = (entries.length === 1 && entries[0]?.[1].label) || SCOPE_LABELS[scope];
   if (!entries.some(([, declaration]) => canReadField(permissions, scope, declaration))) {
-    return [{ type: 'fact', label, text: NOT_SHARED_TEXT, emphasis: 'missing' }];
+    return [{ type: 'fact', label: selectionLabel, text: NOT_SHARED_TEXT, emphasis: 'missing' }];
   }
   if (fields.isNotApplicable) {
-    return [{ type: 'fact', label, text: 'Does not apply' }];
+    return [{ type: 'fact', label: selectionLabel, text: 'Does not apply' }];
   }
 
   // Groups come last, so that no single field appears to be under a group's subheading.
@@ -95,12 +99,13 @@ export function buildFormBlocks(
     ([, first], [, second]) => Number(first.type === 'group') - Number(second.type === 'group')
   );
   return entries.flatMap((entry): DocumentBlock[] => {
-    const [key, declaration] = entry;
+    const [key] = entry;
+    const label = getPrintedLabel(scope, entry);
     if (isPrintable(entry, fields)) {
-      return buildFieldBlocks(entry, fields);
+      return buildFieldBlocks(label, entry, fields);
     }
     return ALWAYS_SHOWN_KEYS[scope]?.includes(key)
-      ? [{ type: 'fact', label: declaration.label, text: NOT_ANSWERED_TEXT, emphasis: 'missing' }]
+      ? [{ type: 'fact', label, text: NOT_ANSWERED_TEXT, emphasis: 'missing' }]
       : [];
   });
 }

@@ -45,8 +45,8 @@ function buildOpeningSection(source: LetterSource): DocumentSection {
   );
   const paragraphs = [
     `This letter holds what our family knows about caring for ${name}: health, daily life, money and legal arrangements, and our hopes for the future.`,
-    future?.isNotApplicable ? null : future?.successorMessage,
     'This letter is not legally binding. It does not replace a will, a guardianship order or a trust, and it is not a medical order. Account numbers, member numbers and access codes are left out on purpose.',
+    future?.isNotApplicable ? null : future?.successorMessage,
     `— ${ownerName}`,
     omittedLabels.length > 0
       ? `${NOT_SHARED_TEXT}, and left out of this copy: ${omittedLabels.join(', ')}.`

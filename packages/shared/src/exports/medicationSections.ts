@@ -1,5 +1,4 @@
 import { formatDate } from '../common/dates';
-import { MEDICATION_FIELDS } from '../records/fields/medicationFields';
 import { formatTimeZone, getItemTitle } from '../records/formatFields';
 import type { ScopeValues } from '../records/scopeFields';
 import type { DocumentBlock, DocumentSection, Phrase, SectionSource } from './documentModel';
@@ -22,8 +21,6 @@ const KIND_HEADINGS: [MedicationKind, string][] = [
   ['tapering', 'Tapering: the dose depends on the date'],
   ['as_needed', 'Only as needed'],
 ];
-
-const LIMIT_KEYS = ['whenToGive', 'minimumInterval', 'dailyMaximum'] as const;
 
 /** Lists the medications of `kind` that are not stopped. One with no kind counts as scheduled. */
 export function listCurrentMedications(
@@ -70,47 +67,54 @@ function buildTaperLines(steps: TaperStep[], today: string): Phrase[][] {
   return [[{ text, emphasis: 'urgent' }], ...stepLines];
 }
 
-function buildDoseLines(medication: Medication, today: string): (Phrase | null)[][] {
-  const route = buildPhrase(medication.route);
-  const dose = buildStrongPhrase('Dose', medication.dose);
-  switch (medication.kind) {
-    case 'tapering':
-      return [...buildTaperLines(medication.taperSteps ?? [], today), [route]];
-    case 'rescue':
-    case 'as_needed':
-      return buildUnscheduledDoseLines(medication);
-    default:
-      return [[dose, buildStrongPhrase('Schedule', medication.schedule), route]];
-  }
+function buildLimitPhrase(label: string, text: string | null | undefined): Phrase {
+  return buildPhrase(text, { label }) ?? buildUnansweredPhrase(label);
+}
+
+function buildUsagePhrases({ route, purpose }: Medication): (Phrase | null)[] {
+  return [buildPhrase(route), buildPhrase(purpose, { label: 'For' })];
 }
 
 /** Builds the dose and the limits of a rescue or as-needed medication. */
 export function buildUnscheduledDoseLines(medication: Medication): (Phrase | null)[][] {
-  const limits = LIMIT_KEYS.map((key) => {
-    const { label } = MEDICATION_FIELDS[key];
-    return buildPhrase(medication[key], { label }) ?? buildUnansweredPhrase(label);
-  });
-  return [[buildStrongPhrase('Dose', medication.dose), buildPhrase(medication.route)], limits];
-}
-
-function buildDetailPhrases({
-  purpose,
-  instructions,
-  prescriber,
-  refillDue,
-}: Medication): (Phrase | null)[] {
   return [
-    buildPhrase(purpose, { label: 'For' }),
-    buildPhrase(instructions),
-    buildPhrase(prescriber, { label: 'Prescriber' }),
-    buildPhrase(refillDue && formatDate(refillDue), { label: 'Refill due' }),
+    [buildStrongPhrase('Dose', medication.dose), ...buildUsagePhrases(medication)],
+    [buildLimitPhrase('When', medication.whenToGive)],
+    [
+      buildLimitPhrase('Shortest time between doses', medication.minimumInterval),
+      buildLimitPhrase('Most in 24 hours', medication.dailyMaximum),
+    ],
   ];
 }
 
+function buildDoseLines(medication: Medication, today: string): (Phrase | null)[][] {
+  const { kind, dose, schedule, taperSteps } = medication;
+  switch (kind) {
+    case 'tapering':
+      return [...buildTaperLines(taperSteps ?? [], today), buildUsagePhrases(medication)];
+    case 'rescue':
+    case 'as_needed':
+      return buildUnscheduledDoseLines(medication);
+    default:
+      return [
+        [
+          buildStrongPhrase('Dose', dose),
+          buildStrongPhrase('Schedule', schedule),
+          ...buildUsagePhrases(medication),
+        ],
+      ];
+  }
+}
+
 function buildMedicationEntry(medication: Medication, today: string): DocumentBlock {
+  const { instructions, prescriber, refillDue } = medication;
   return buildEntry(getItemTitle('medications', medication), [
     ...buildDoseLines(medication, today),
-    buildDetailPhrases(medication),
+    [
+      buildPhrase(instructions),
+      buildPhrase(prescriber, { label: 'Prescriber' }),
+      buildPhrase(refillDue && formatDate(refillDue), { label: 'Refill due' }),
+    ],
   ]);
 }
 

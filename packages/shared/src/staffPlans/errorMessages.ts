@@ -8,5 +8,4 @@ export const STAFF_PLAN_ERROR_MESSAGES = {
     'This plan was just changed on another phone. Your draft is kept. Save again to replace those changes.',
   staff_plan_fingerprint_stale:
     'The plan changed while you were reading it. Read it again, then confirm.',
-  staff_plan_member_not_found: 'This person is no longer in the circle.',
 } satisfies ErrorMessages;

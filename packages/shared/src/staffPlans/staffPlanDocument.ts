@@ -23,7 +23,8 @@ import { buildMedicationsSection } from '../exports/medicationSections';
 import { selectGrantContent } from '../exports/selectGrantContent';
 import { listContentFields } from '../records/scopeFields';
 import { SCOPE_LABELS, SECTION_KEYS, type SectionKey } from '../records/scopes';
-import { ASSISTANCE_LEVEL_LABELS, type StaffPlanFields, type StaffTask } from './staffPlanSchemas';
+import { ASSISTANCE_LEVEL_OPTIONS } from '../sections/fields/assistanceLevels';
+import type { StaffPlanFields, StaffTask } from './staffPlanSchemas';
 
 /** Record fields that are printed with the plan's own restrictions. */
 const RESTRICTION_KEYS = ['prohibitedInterventions', 'prohibitedContacts'];
@@ -37,7 +38,7 @@ const SECTION_TITLES: Partial<Record<SectionKey, string>> = {
 };
 
 function buildTaskEntry(task: StaffTask, index: number): DocumentBlock {
-  const assistance = task.assistanceLevel && ASSISTANCE_LEVEL_LABELS[task.assistanceLevel];
+  const assistance = task.assistanceLevel && ASSISTANCE_LEVEL_OPTIONS[task.assistanceLevel];
   return buildEntry(`${index + 1}. ${task.description}`, [
     [buildPhrase([task.time, assistance].filter(Boolean).join(' · '), { emphasis: 'strong' })],
     [buildPhrase(task.instructions)],

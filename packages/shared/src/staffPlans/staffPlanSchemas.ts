@@ -1,26 +1,15 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, recordParamsSchema, timestampSchema } from '../common/schemas';
 import { fingerprintSchema } from '../exports/fingerprints';
+import { ASSISTANCE_LEVEL_OPTIONS } from '../sections/fields/assistanceLevels';
 
 export const MAX_STAFF_PLAN_COUNT = 20;
 export const MAX_TASK_COUNT = 50;
 const MAX_INSTRUCTIONS_LENGTH = 4000;
 
-export const ASSISTANCE_LEVELS = [
-  'independent',
-  'setup',
-  'supervision',
-  'partial',
-  'full',
-] as const;
-
-export const ASSISTANCE_LEVEL_LABELS: Record<(typeof ASSISTANCE_LEVELS)[number], string> = {
-  independent: 'No help',
-  setup: 'Set up only',
-  supervision: 'Watch and prompt',
-  partial: 'Some hands-on help',
-  full: 'Full help',
-};
+export const ASSISTANCE_LEVELS = Object.keys(
+  ASSISTANCE_LEVEL_OPTIONS
+) as (keyof typeof ASSISTANCE_LEVEL_OPTIONS)[];
 
 const staffTaskSchema = z.object({
   id: idSchema,

@@ -1,5 +1,6 @@
+import type { Fingerprint } from '@kinrelay/shared/exports/fingerprints';
 import type { RecordContent } from '@kinrelay/shared/records/recordContent';
-import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { encryptedColumn, timestampColumn } from '../../database/columns';
 import type { RecordHeader } from '../records/getRecordHeader';
 import { careRecords } from '../records/tables';
@@ -17,3 +18,22 @@ export const letterArchives = pgTable(
   },
   (table) => [index().on(table.recordId)]
 );
+
+/** The emergency sheet that the record's owner is prompted to replace when it goes out of date. */
+export const sheetPrints = pgTable('sheet_prints', {
+  /** The record's id. */
+  id: uuid()
+    .primaryKey()
+    .references(() => careRecords.id, { onDelete: 'cascade' }),
+  content: encryptedColumn<Fingerprint>().notNull(),
+  printedAt: timestampColumn().notNull(),
+  /** The record's revision at the latest comparison. `null` once the owner has been notified. */
+  checkedRevision: integer(),
+});
+
+export const reviewPrompts = pgTable('review_prompts', {
+  recordId: uuid()
+    .primaryKey()
+    .references(() => careRecords.id, { onDelete: 'cascade' }),
+  promptedAt: timestampColumn().notNull(),
+});
