@@ -1,8 +1,10 @@
+import { InboxScreen } from '@/features/notifications/screens/InboxScreen';
 import type { RouteTable } from '../RouteTable';
 
 export type NotificationParamList = {
   Inbox: undefined;
 };
 
-// PLACEHOLDER
-export const NOTIFICATION_ROUTES: RouteTable<NotificationParamList> = {};
+export const NOTIFICATION_ROUTES: RouteTable<NotificationParamList> = {
+  Inbox: { component: InboxScreen, path: 'inbox' },
+};

@@ -3,7 +3,7 @@ import {
   SESSION_INVALID_CLOSE_CODE,
   type ServerMessage,
 } from '@kinrelay/shared/notifications/pushMessages';
-import { inArray, sql } from 'drizzle-orm';
+import { and, inArray, isNull, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import type { PushEvent } from '../../services/push/PushService';
 import type { Caller } from '../auth/authenticateSession';
@@ -131,7 +131,7 @@ export class SocketRegistry {
     const rows = await this.dependencies.database
       .select({ id: sessions.id })
       .from(sessions)
-      .where(sql`${sessions.id} = ANY(${sql.param(sessionIds)})`);
+      .where(and(sql`${sessions.id} = ANY(${sql.param(sessionIds)})`, isNull(sessions.revokedAt)));
     const validSessionIds = new Set(rows.map((session) => session.id));
     for (const { connection, message } of deliveries) {
       if (validSessionIds.has(connection.sessionId)) {

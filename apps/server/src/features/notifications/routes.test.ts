@@ -68,7 +68,10 @@ describe('push socket', () => {
   it('closes a revoked session instead of delivering to it', async () => {
     const user = await createUserFixture(server);
     const socket = await connectUser(user);
-    await server.database.delete(sessions).where(eq(sessions.userId, user.id));
+    await server.database
+      .update(sessions)
+      .set({ revokedAt: server.clock.now() })
+      .where(eq(sessions.userId, user.id));
 
     await createNotificationFixture(server, user);
 
