@@ -59,7 +59,8 @@ export async function saveStaffPlan(
     if (plan.version !== baseVersion) {
       throw new ConflictError(
         'staff_plan_version_conflict',
-        `baseVersion ${baseVersion} is not the current version ${plan.version}`
+        `baseVersion ${baseVersion} is not the current version ${plan.version}`,
+        { version: plan.version }
       );
     }
     await context.database

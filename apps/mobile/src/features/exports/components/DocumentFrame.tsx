@@ -1,0 +1,49 @@
+import type { CareDocument } from '@kinrelay/shared/exports/documentModel';
+import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { RecordPhoto } from '@/features/documents/components/RecordPhoto';
+import { LastSyncedText } from '@/features/sync/components/LastSyncedText';
+import { PhraseText } from './PhraseText';
+
+interface DocumentFrameProps {
+  record: RecordSnapshot;
+  document: CareDocument;
+  /** The section cards. */
+  children: ReactNode;
+}
+
+/** Shows whom a document is about above its sections, and how current it is below them. */
+export function DocumentFrame({ record, document, children }: DocumentFrameProps): ReactNode {
+  return (
+    <Stack>
+      <Card>
+        <Row>
+          <RecordPhoto record={record} size={64} />
+          <Stack gap="xxs" isFlexible>
+            <AppText variant="pageTitle" isHeading>
+              {document.personName}
+            </AppText>
+            <AppText variant="secondary">{document.reviewText}</AppText>
+          </Stack>
+        </Row>
+        <View>
+          {[document.birthDate, ...document.identityPhrases].map((phrase) => (
+            <PhraseText key={phrase.label} phrase={phrase} />
+          ))}
+        </View>
+      </Card>
+      {children}
+      <Stack gap="xxs">
+        <AppText variant="secondary">
+          {document.dateText}. {document.disclaimer}
+        </AppText>
+        <LastSyncedText recordId={record.id} />
+      </Stack>
+    </Stack>
+  );
+}

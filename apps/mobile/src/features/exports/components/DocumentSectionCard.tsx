@@ -1,0 +1,72 @@
+import type { DocumentSection } from '@kinrelay/shared/exports/documentModel';
+import { Fragment, useState, type ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
+import { SCOPE_ICONS } from '@/features/records/scopeIcons';
+import { DocumentBlockView } from './DocumentBlockView';
+
+const SECTION_ICONS: Record<DocumentSection['key'], IconName> = {
+  ...SCOPE_ICONS,
+  message: 'email-open-heart-outline',
+  tasks: 'format-list-checks',
+  restrictions: 'hand-back-left-outline',
+  deadlines: 'calendar-clock-outline',
+  documents: 'folder-outline',
+};
+
+interface DocumentSectionCardProps {
+  section: DocumentSection;
+  /** Shows only the heading until it is pressed. */
+  isCollapsible?: boolean;
+}
+
+export function DocumentSectionCard({
+  section,
+  isCollapsible,
+}: DocumentSectionCardProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(!isCollapsible);
+  const { key, title, isUrgent, blocks } = section;
+  const heading = (
+    <Row>
+      <IconTile icon={SECTION_ICONS[key]} tone={isUrgent ? 'error' : 'primary'} />
+      <Stack isFlexible>
+        <AppText
+          variant={isCollapsible ? 'cardTitle' : 'barTitle'}
+          color={isUrgent ? 'error' : 'onSurface'}
+          isHeading
+        >
+          {title}
+        </AppText>
+      </Stack>
+      {isCollapsible && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />}
+    </Row>
+  );
+  return (
+    <Card>
+      {isCollapsible ? (
+        <Touchable
+          label={title}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        >
+          {heading}
+        </Touchable>
+      ) : (
+        heading
+      )}
+      {isExpanded &&
+        blocks.map((block, index) => (
+          <Fragment key={index}>
+            {index > 0 && blocks[index - 1]?.type !== 'subheading' && <Divider bold />}
+            <DocumentBlockView block={block} />
+          </Fragment>
+        ))}
+    </Card>
+  );
+}

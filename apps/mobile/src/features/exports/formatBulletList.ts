@@ -1,0 +1,3 @@
+export function formatBulletList(lines: string[]): string {
+  return lines.map((line) => `• ${line}`).join('\n');
+}
