@@ -65,7 +65,7 @@ test('check 11: every wizard field announces its label and the step number', asy
     await expect(phone.getByRole('heading', { name: namePattern })).toBeFocused();
     const fieldNames = await listFieldNames(phone);
     for (const buttonName of ADD_BUTTONS_BY_STEP[stepNumber] ?? []) {
-      await phone.pressButton(buttonName);
+      await phone.getByRole('button', { name: buttonName }).click();
       await expect(phone.getByRole('button', { name: 'Done', exact: true })).toBeVisible();
       fieldNames.push(...(await listFieldNames(phone)));
       await phone.pressButton('Back');

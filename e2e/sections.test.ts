@@ -1,4 +1,3 @@
-import { formatDate } from '@kinrelay/shared/common/dates';
 import { listContentFields } from '@kinrelay/shared/records/scopeFields';
 import { SCOPE_LABELS, SECTION_KEYS } from '@kinrelay/shared/records/scopes';
 import { expect } from '@playwright/test';
@@ -9,15 +8,17 @@ import { createAccount } from './support/accounts';
 import { test } from './support/test';
 import { pickDate } from './support/wizard';
 
-/** Returns the `value` to store in a field, and the `option` to press when it is a choice. */
+/** Returns the `value` to store in a field, with its radio `option` or the `pickerText` it shows. */
 function buildAnswer(key, { type, options }) {
   switch (type) {
     case 'boolean':
       return { value: false, option: 'No' };
-    case 'enum':
-      return { value: Object.keys(options)[1], option: Object.values(options)[1] };
+    case 'enum': {
+      const [value, option] = Object.entries(options)[1];
+      return Object.keys(options).length > 4 ? { value, pickerText: option } : { value, option };
+    }
     case 'date':
-      return { value: '2031-05-17' };
+      return { value: '2031-05-17', pickerText: 'May 17, 2031' };
     case 'phone':
       return { value: '(555) 010-4477 ext. 12' };
     default:
@@ -73,6 +74,10 @@ async function fillSection(phone, scope) {
   for (const input of listInputs(scope)) {
     if (input.type === 'date') {
       await pickDate(phone, input.name, input.value);
+    } else if (input.pickerText) {
+      await phone.pressButton(`${input.name}, Choose one`);
+      await phone.getByRole('dialog').getByLabel(input.pickerText, { exact: true }).click();
+      await expect(phone.getByRole('dialog')).toBeHidden();
     } else if (input.option) {
       await getControl(phone, input).click();
     } else {
@@ -83,10 +88,8 @@ async function fillSection(phone, scope) {
 
 async function expectSectionValues(phone, scope) {
   for (const input of listInputs(scope).filter(({ isSensitive }) => !isSensitive)) {
-    if (input.type === 'date') {
-      await expect(
-        getControl(phone, { name: `${input.name}, ${formatDate(input.value)}` })
-      ).toBeVisible();
+    if (input.pickerText) {
+      await expect(getControl(phone, { name: `${input.name}, ${input.pickerText}` })).toBeVisible();
     } else if (input.option) {
       await expect(getControl(phone, input)).toBeChecked();
     } else {

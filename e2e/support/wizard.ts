@@ -66,7 +66,7 @@ async function fillContactsStep(phone) {
     'Add pharmacy': { Name: 'Kedzie Corner Pharmacy', Phone: '(555) 010-3300' },
   };
   for (const [buttonName, contact] of Object.entries(contactByButtonName)) {
-    await phone.pressButton(buttonName);
+    await phone.getByRole('button', { name: buttonName }).click();
     await fillFields(phone, 4, contact);
     await phone.pressButton('Done');
   }

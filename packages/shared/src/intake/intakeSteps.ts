@@ -11,17 +11,17 @@ export interface IntakeStep {
 export const INTAKE_STEPS: readonly [IntakeStep, ...IntakeStep[]] = [
   {
     title: 'Tell us about them',
-    help: 'Start with what a stranger would need to know first.',
+    help: 'Start with what a stranger needs to know.',
     scopes: ['identity'],
   },
   {
     title: 'Allergies and medications',
-    help: 'Have the bottles nearby, and copy each label exactly.',
+    help: 'Have the bottles nearby to copy the labels.',
     scopes: ['allergies', 'medications', 'protocols'],
   },
   {
     title: 'Keeping them safe',
-    help: 'These answers go at the top of the emergency sheet.',
+    help: 'These answers go on the emergency sheet.',
     scopes: ['safety'],
   },
   {

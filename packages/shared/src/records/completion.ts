@@ -1,19 +1,11 @@
 import { isAnswered, type FieldValues } from './fieldDeclarations';
-import type { ItemList, ListItem, RecordContent } from './recordContent';
+import type { ItemList, RecordContent } from './recordContent';
 import { listContentFields } from './scopeFields';
 import { isListScope, type RecordScope } from './scopes';
 
 export type Completion = 'empty' | 'partial' | 'complete' | 'notApplicable';
 
 const ESSENTIAL_CONTACT_KINDS = ['emergency', 'pcp', 'pharmacy'] as const;
-
-export function listMissingContactKinds(
-  contacts: ListItem[]
-): (typeof ESSENTIAL_CONTACT_KINDS)[number][] {
-  return ESSENTIAL_CONTACT_KINDS.filter((kind) =>
-    contacts.every(({ fields }) => fields.kind !== kind)
-  );
-}
 
 /** A form is complete when its core fields are answered; a list, with a current item or "None known". */
 export function getScopeCompletion(
@@ -24,7 +16,7 @@ export function getScopeCompletion(
     const { items, isNoneKnown }: ItemList = lists[scope] ?? { items: [], isNoneKnown: false };
     const isComplete =
       scope === 'contacts'
-        ? listMissingContactKinds(items).length === 0
+        ? ESSENTIAL_CONTACT_KINDS.every((kind) => items.some(({ fields }) => fields.kind === kind))
         : isNoneKnown || items.some(({ fields }) => !fields.isStopped);
     if (isComplete) {
       return 'complete';

@@ -1,6 +1,5 @@
 import { buildDemoSnapshot } from '@kinrelay/shared/test/buildDemoSnapshot';
 import { buildId, buildList, buildRecordSnapshot } from '@kinrelay/shared/test/buildRecordSnapshot';
-import { buildMember } from '@kinrelay/shared/test/memberBuilders';
 import { StackActions } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
@@ -14,6 +13,14 @@ import { IntakeWizardScreen } from './IntakeWizardScreen';
 setUpDevice();
 
 const RECORD = buildRecordSnapshot();
+const INVITED_SUCCESSOR = {
+  id: buildId(),
+  email: 'sofia@example.org',
+  role: 'successor',
+  state: 'invited',
+  grants: [],
+  invitedAt: RECORD.createdAt,
+};
 const RETURN_TO_RECORD = StackActions.popTo('RecordOverview', { recordId: RECORD.id });
 
 function renderWizard(record = RECORD) {
@@ -99,7 +106,7 @@ describe('IntakeWizardScreen', () => {
     saveIntakeStepIndex(RECORD.id, 5);
     const { navigation } = renderWizard({
       ...RECORD,
-      members: [buildMember({ role: 'successor', state: 'invited' })],
+      members: [INVITED_SUCCESSOR],
     });
 
     await pressControl('button', 'Finish');

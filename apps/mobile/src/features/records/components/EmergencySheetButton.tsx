@@ -1,3 +1,4 @@
+import { canReadEmergencySheet } from '@kinrelay/shared/exports/emergencySheet';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ interface EmergencySheetButtonProps {
 
 export function EmergencySheetButton({ record }: EmergencySheetButtonProps): ReactNode {
   const navigation = useNavigation();
-  if (!record.permissions.grants.includes('emergencySheet')) {
+  if (!canReadEmergencySheet(record.permissions)) {
     return null;
   }
   return (

@@ -69,7 +69,9 @@ function FieldValueText({ declaration, value, ...location }: FieldValueTextProps
   }
   return (
     <Stack gap="xs">
-      <AppText variant="secondary">{label}</AppText>
+      <AppText variant="cardTitle" isHeading>
+        {label}
+      </AppText>
       {getAnsweredRows(value).map((row) => (
         <View key={row.id} style={[styles.groupRow, { borderColor: colors.outlineVariant }]}>
           <FieldValueList

@@ -18,6 +18,7 @@ import type { Tone } from '@/theme/colors';
 import { listReadableFields } from '../listReadableFields';
 import { FieldValueList } from './FieldValueList';
 import { LastChangeLink } from './LastChangeLink';
+import { TaperSchedule } from './TaperSchedule';
 
 const TONE_BY_OPTION: Partial<Record<string, Tone>> = {
   severe: 'error',
@@ -47,7 +48,12 @@ export function ItemCard({ record, scope, item, action, hasHistory }: ItemCardPr
     ([key, declaration]) =>
       declaration.type === 'enum' && fields[key] && isFieldApplicable(declaration, fields)
   );
-  const headerKeys = [...ITEM_TITLE_KEYS[scope], ...choiceEntries.map(([key]) => key), 'isStopped'];
+  const separatelyShownKeys = [
+    ...ITEM_TITLE_KEYS[scope],
+    ...choiceEntries.map(([key]) => key),
+    'isStopped',
+    'taperSteps',
+  ];
   const choicePills = choiceEntries
     .map(([key, declaration]) => ({
       label: formatFieldValue(declaration, fields[key]),
@@ -73,11 +79,14 @@ export function ItemCard({ record, scope, item, action, hasHistory }: ItemCardPr
         </Stack>
         {action}
       </Row>
+      {fields.kind === 'tapering' && (
+        <TaperSchedule medication={fields} timeZone={record.timeZone} />
+      )}
       <FieldValueList
         record={record}
         scope={scope}
         rowId={item.id}
-        entries={entries.filter(([key]) => !headerKeys.includes(key))}
+        entries={entries.filter(([key]) => !separatelyShownKeys.includes(key))}
         values={fields}
       />
       {hasHistory && <LastChangeLink record={record} scope={scope} item={item} />}

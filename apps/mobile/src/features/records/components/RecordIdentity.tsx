@@ -10,15 +10,11 @@ import { RecordPhoto } from '@/features/documents/components/RecordPhoto';
 import { getServices } from '@/services/Services';
 import { getRecordStatus } from '../getRecordStatus';
 
-function formatDetails({ forms, timeZone, permissions, ownerName }: RecordSnapshot): string {
+function formatDetails({ forms, timeZone }: RecordSnapshot): string {
   const { preferredName, dob } = forms.identity?.fields ?? {};
   const today = getCalendarDate(getServices().clock.now(), timeZone);
   const ageYears = dob ? moment.utc(today).diff(moment.utc(dob), 'years') : 0;
-  return [
-    preferredName && `Goes by ${preferredName}`,
-    ageYears > 0 && `Age ${ageYears}`,
-    permissions.role !== 'owner' && `Shared by ${ownerName}`,
-  ]
+  return [preferredName && `Goes by ${preferredName}`, ageYears > 0 && `Age ${ageYears}`]
     .filter(Boolean)
     .join(' · ');
 }
@@ -37,6 +33,9 @@ export function RecordIdentity({ record, trailing }: RecordIdentityProps): React
       <Stack gap="xxs" isFlexible>
         <AppText variant="dialogTitle">{record.name}</AppText>
         {details ? <AppText variant="secondary">{details}</AppText> : null}
+        {record.permissions.role !== 'owner' && (
+          <AppText variant="secondary">Shared by {record.ownerName}</AppText>
+        )}
         <StatusPill {...getRecordStatus(record)} />
       </Stack>
       {trailing}

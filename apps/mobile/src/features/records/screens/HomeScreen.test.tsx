@@ -68,7 +68,9 @@ describe('record cards', () => {
   });
 
   it('opens the emergency sheet in one tap', async () => {
-    const record = buildRecordSnapshot();
+    const record = buildRecordSnapshot({
+      permissions: buildMemberPermissions({ grants: ['medications:read'] }),
+    });
     const { navigation } = renderHome(record);
 
     await pressControl('button', 'Emergency sheet for Daniel Alvarez');
@@ -76,7 +78,7 @@ describe('record cards', () => {
     expect(navigation.navigate).toHaveBeenCalledWith('EmergencySheet', { recordId: record.id });
   });
 
-  it('has no emergency sheet button without that grant', () => {
+  it('has no emergency sheet button when none of its fields is readable', () => {
     renderHome(buildRecordSnapshot({ permissions: buildMemberPermissions() }));
 
     expect(screen.queryByText('Emergency sheet')).toBeNull();

@@ -11,11 +11,13 @@ import { HandoffBanners } from '@/features/handoff/components/HandoffBanners';
 import { InvitationCards } from '@/features/members/components/InvitationCards';
 import { InboxBellButton } from '@/features/notifications/components/InboxBellButton';
 import { NotificationPermissionBanner } from '@/features/notifications/components/NotificationPermissionBanner';
+import { ApiError } from '@/services/api/ApiError';
 import { getServices } from '@/services/Services';
 import { useRecords } from '@/store/recordSelectors';
 import { syncRecords } from '@/store/syncRecords';
 import { useRecordCacheStore } from '@/store/useRecordCacheStore';
 import { useSessionStore } from '@/store/useSessionStore';
+import { useAppTheme } from '@/theme/useAppTheme';
 import { FirstRecordCard } from '../components/home/FirstRecordCard';
 import { NewRecordDialog } from '../components/home/NewRecordDialog';
 import { RecordCard } from '../components/home/RecordCard';
@@ -31,6 +33,7 @@ function getSalutation(hour: number): string {
 }
 
 export function HomeScreen(): ReactNode {
+  const { dark } = useAppTheme();
   const records = useRecords();
   const cacheStatus = useRecordCacheStore(({ status }) => status);
   const cacheError = useRecordCacheStore(({ error }) => error);
@@ -43,11 +46,18 @@ export function HomeScreen(): ReactNode {
   const salutation = getSalutation(getServices().clock.now().getHours());
   const hasRecords = records.length > 0;
 
+  // A 402 is shown by the upgrade prompt.
+  const limitCheckError =
+    limitCheck.error instanceof ApiError && limitCheck.error.statusCode === 402
+      ? null
+      : limitCheck.error;
+
+  // The dark theme's tonal fill is too close to the hero card's color.
   const newRecordButton = (
     <Button
       label="New record"
       icon="plus"
-      variant="tonal"
+      variant={dark && !hasRecords ? 'filled' : 'tonal'}
       isLoading={limitCheck.isPending}
       onPress={limitCheck.mutate}
     />
@@ -76,7 +86,7 @@ export function HomeScreen(): ReactNode {
       {!hasRecords && cacheStatus === 'ready' && (
         <FirstRecordCard>{newRecordButton}</FirstRecordCard>
       )}
-      <ErrorNotice error={limitCheck.error} />
+      <ErrorNotice error={limitCheckError} />
       <NotificationPermissionBanner />
       <NewRecordDialog isOpen={isNaming} onClose={() => setIsNaming(false)} />
     </Screen>

@@ -91,9 +91,9 @@ describe('a member', () => {
     [
       'contributor',
       { role: 'contributor', grants: ['diet:write'] },
-      ['Vault', 'Diet and nutrition'],
+      ['Vault', 'Diet and nutrition', 'Emergency sheet'],
     ],
-    ['viewer', { grants: ['medications:read'] }, ['Vault', 'Medications']],
+    ['viewer', { grants: ['medications:read'] }, ['Vault', 'Medications', 'Emergency sheet']],
     ['successor before release', { role: 'successor' }, []],
     [
       'successor with the sheet',

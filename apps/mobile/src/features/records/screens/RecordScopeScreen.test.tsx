@@ -114,7 +114,7 @@ describe('a form', () => {
     await pressControl('button', 'Time zone where they live, Chicago (America)');
 
     typeText('Search by city', 'são paulo');
-    await pressControl('radio', 'Sao Paulo (America), Same time as');
+    await pressControl('radio', 'Sao Paulo (America)');
     await advanceTime(1500);
 
     expect(listQueuedEdits()[0].fields).toEqual({ timeZone: 'America/Sao_Paulo' });
@@ -262,6 +262,19 @@ describe('a viewer', () => {
 
     expect(screen.getAllByText(/^(Risperidone|Melatonin)$/)[1]).toHaveTextContent('Risperidone');
     expect(screen.getByText('Stopped: do not give')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-03-01', 'Today'],
+    ['2027-02-28', 'No dose is listed for today.'],
+  ])('sees a taper that ends on %s marked "%s" on March 1', (endsOn, expectedText) => {
+    const taperSteps = [{ id: buildId(), startsOn: '2027-02-20', endsOn, dose: '25 mg' }];
+
+    renderAsViewer('medications', {
+      lists: { medications: buildList({ name: 'Topiramate', kind: 'tapering', taperSteps }) },
+    });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('calls a contact', async () => {

@@ -17,6 +17,7 @@ import { LapsedPlanNotice } from '@/features/billing/components/LapsedPlanNotice
 import { LinkedDocuments } from '@/features/documents/components/LinkedDocuments';
 import { AllergyNotice } from '@/features/sections/components/AllergyNotice';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
+import { AddItemButton } from '../components/editor/AddItemButton';
 import { ScopeEditor } from '../components/editor/ScopeEditor';
 import { LastChangeLink } from '../components/LastChangeLink';
 import { RecordLoader } from '../components/RecordLoader';
@@ -29,6 +30,7 @@ interface ScopePageProps {
 
 function ScopePage({ record, scope }: ScopePageProps): ReactNode {
   const navigation = useNavigation();
+  const canEdit = canEditScope(record.permissions, scope);
   const form = isListScope(scope) ? undefined : record.forms[scope];
   const listHistoryButton = canReadScope(record.permissions, scope) && (
     <IconButton
@@ -40,6 +42,7 @@ function ScopePage({ record, scope }: ScopePageProps): ReactNode {
   return (
     <Screen
       title={SCOPE_LABELS[scope]}
+      footer={canEdit && isListScope(scope) && <AddItemButton recordId={record.id} scope={scope} />}
       headerAction={
         isListScope(scope) ? (
           listHistoryButton
@@ -55,7 +58,7 @@ function ScopePage({ record, scope }: ScopePageProps): ReactNode {
         <AppText variant="label" color="primary">
           {record.name}
         </AppText>
-        {canEditScope(record.permissions, scope) && (
+        {canEdit && (
           <AppText color="onSurfaceVariant">
             {SCOPE_HELP[scope]}
             {!isListScope(scope) && ' Answers save as you type.'}

@@ -3,6 +3,7 @@ import {
   type ScalarFieldDeclaration,
   type ScalarValue,
 } from '@kinrelay/shared/records/fieldDeclarations';
+import { formatFieldValue } from '@kinrelay/shared/records/formatFields';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CallButton } from '@/components/ui/CallButton';
@@ -13,7 +14,10 @@ import { SensitiveField } from '@/features/keys/components/SensitiveField';
 import { MIN_CONTROL_HEIGHT, MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { useDraftField, type Editor, type RowLocation } from '../../hooks/useDraftField';
 import { DateField } from '../DateField';
+import { SelectField } from './SelectField';
 import { TimeZoneField } from './TimeZoneField';
+
+const MAX_INLINE_OPTION_COUNT = 4;
 
 const BOOLEAN_OPTIONS = [
   { value: true, label: 'Yes' },
@@ -73,7 +77,18 @@ export function ScalarField({ editor, fieldKey, declaration, row }: ScalarFieldP
         value: option,
         label: optionLabel,
       }));
-      return <ChoiceGroup {...fieldProps} options={options} value={text} onChange={handleChoice} />;
+      return options.length > MAX_INLINE_OPTION_COUNT ? (
+        <SelectField
+          {...fieldProps}
+          options={options}
+          value={text}
+          valueText={formatFieldValue(declaration, text)}
+          onChange={setValue}
+          onClear={() => setValue(null)}
+        />
+      ) : (
+        <ChoiceGroup {...fieldProps} options={options} value={text} onChange={handleChoice} />
+      );
     }
     case 'date':
       return <DateField {...fieldProps} value={text} onChange={setValue} />;

@@ -3,11 +3,10 @@ import { normalizeSearchText } from '@kinrelay/shared/records/searchRecord';
 import moment from 'moment-timezone';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { Dialog } from '@/components/ui/Dialog';
 import type { FieldProps } from '@/components/ui/FieldFrame';
-import { PickerField } from '@/components/ui/PickerField';
 import { TextField } from '@/components/ui/TextField';
+import type { Option } from './OptionList';
+import { SelectField } from './SelectField';
 
 const SUGGESTED_TIME_ZONES = [
   'America/New_York',
@@ -25,7 +24,7 @@ interface TimeZoneFieldProps extends FieldProps {
   onChange: (timeZone: string) => void;
 }
 
-function findTimeZoneOptions(query: string): { value: string; label: string }[] {
+function findTimeZoneOptions(query: string): Option[] {
   const searchText = normalizeSearchText(query).trim();
   const timeZones = searchText ? moment.tz.names() : SUGGESTED_TIME_ZONES;
   // An alias such as America/Indianapolis has the same label as its zone.
@@ -38,43 +37,20 @@ function findTimeZoneOptions(query: string): { value: string; label: string }[] 
     .map(([label, value]) => ({ label, value }));
 }
 
-export function TimeZoneField({ value, onChange, ...fieldProps }: TimeZoneFieldProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+export function TimeZoneField({ value, ...fieldProps }: TimeZoneFieldProps): ReactNode {
   const [query, setQuery] = useState('');
   const options = findTimeZoneOptions(query);
-
-  function handleChange(timeZone: string): void {
-    setIsOpen(false);
-    onChange(timeZone);
-  }
-
   return (
-    <>
-      <PickerField
-        {...fieldProps}
-        icon="earth"
-        valueText={value && formatTimeZone(value)}
-        placeholder="Choose a time zone"
-        onPress={() => setIsOpen(true)}
-      />
-      <Dialog isOpen={isOpen} title="Time zone" onClose={() => setIsOpen(false)}>
-        <TextField
-          label="Search by city"
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-        />
-        {options.length > 0 ? (
-          <ChoiceGroup
-            label="Same time as"
-            options={options}
-            value={value}
-            onChange={handleChange}
-          />
-        ) : (
-          <AppText color="onSurfaceVariant">No match. Try the nearest large city.</AppText>
-        )}
-      </Dialog>
-    </>
+    <SelectField
+      {...fieldProps}
+      options={options}
+      value={value}
+      valueText={formatTimeZone(value ?? '')}
+    >
+      <TextField label="Search by city" value={query} onChangeText={setQuery} autoCorrect={false} />
+      {options.length === 0 && (
+        <AppText color="onSurfaceVariant">No match. Try the nearest large city.</AppText>
+      )}
+    </SelectField>
   );
 }

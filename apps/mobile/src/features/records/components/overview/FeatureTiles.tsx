@@ -27,7 +27,7 @@ export function FeatureTiles({ record }: FeatureTilesProps): ReactNode {
     {
       routeName: 'Vault',
       title: 'Vault',
-      detail: formatCount(documents.length, 'document'),
+      detail: formatCount(documents.filter(({ isPhoto }) => !isPhoto).length, 'document'),
       icon: 'folder-lock-outline',
       tone: 'info',
       isVisible: true,

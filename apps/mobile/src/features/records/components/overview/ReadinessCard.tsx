@@ -11,6 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/theme/metrics';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 
 interface ReadinessCardProps {
   record: RecordSnapshot;
@@ -18,6 +19,7 @@ interface ReadinessCardProps {
 
 export function ReadinessCard({ record }: ReadinessCardProps): ReactNode {
   const navigation = useNavigation();
+  const width = useColumnWidth();
   const recordId = record.id;
   const { checklist, badge } = getReadiness(record);
   const completeEntries = checklist.filter(({ isComplete }) => isComplete);
@@ -53,7 +55,7 @@ export function ReadinessCard({ record }: ReadinessCardProps): ReactNode {
             key={entry.label}
             label={`${entry.label}, not done`}
             onPress={() => openDestination(entry)}
-            style={styles.entry}
+            style={[styles.entry, { width }]}
           >
             <Icon name="circle-outline" color="outline" size={20} />
             <AppText variant="label" color="primary">
@@ -67,7 +69,7 @@ export function ReadinessCard({ record }: ReadinessCardProps): ReactNode {
             accessible
             role="img"
             aria-label={`${label}, done`}
-            style={styles.entry}
+            style={[styles.entry, { width }]}
           >
             <Icon name="check-circle" color="success" size={20} />
             <AppText variant="secondary">{label}</AppText>
@@ -90,8 +92,7 @@ const styles = StyleSheet.create({
   entry: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.xxs,
     paddingVertical: SPACING.xxs,
-    paddingEnd: SPACING.xxs,
   },
 });
