@@ -1,19 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { createEnrolledUser } from '../../apps/server/dev/createEnrolledUser';
-import { createSessionFixture } from '../../apps/server/test/fixtures';
+import { generateEmail } from '../../apps/server/test/authFixtures';
 
-/** Like `createUserFixture`, with a real key pair. Adds `privateKey` and `recoveryKey`. */
-export async function createAccount(server, overrides = {}) {
-  const localPart = randomUUID();
-  const user = await createEnrolledUser(server.dependencies, {
-    email: `${localPart}@example.org`,
-    secondEmail: `${localPart}@example.net`,
-    displayName: 'Maria Alvarez',
-    ...overrides,
-  });
-  return createSessionFixture(server, user);
-}
+export { createAccountFixture as createAccount } from '../../apps/server/test/authFixtures';
 
 /** Presses `buttonName`, which e-mails a code to `address`, and submits that code. */
 export async function submitEmailedCode(phone, server, buttonName, address) {
@@ -48,7 +36,7 @@ export async function confirmRecoveryKey(phone) {
 export async function signUp(phone, server, overrides = {}) {
   const account = {
     email: 'maria@example.org',
-    secondEmail: `${randomUUID()}@example.net`,
+    secondEmail: generateEmail(),
     displayName: 'Maria Alvarez',
     ...overrides,
   };

@@ -57,14 +57,19 @@ function SignedInNavigator(): ReactNode {
   const theme = useNavigationTheme();
   return (
     <NavigationContainer linking={LINKING} theme={theme}>
-      <ScreenBannerContext value={<SyncBanner />}>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(APP_ROUTES).map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name} component={component as ComponentType} />
-          ))}
-        </Stack.Navigator>
-      </ScreenBannerContext>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ route, children }) => (
+          <ScreenBannerContext value={route.name !== 'SignIn' && <SyncBanner />}>
+            {children}
+          </ScreenBannerContext>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {Object.entries(APP_ROUTES).map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
       <SignedInRuntime />
     </NavigationContainer>
   );

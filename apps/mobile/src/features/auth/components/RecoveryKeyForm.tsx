@@ -20,7 +20,7 @@ export function RecoveryKeyForm({ onSubmit }: RecoveryKeyFormProps): ReactNode {
     <Stack gap="md">
       <TextField
         label="Recovery key"
-        help="32 letters and numbers. Dashes and capitals do not matter."
+        help="32 letters and numbers, with or without dashes."
         value={text}
         error={fieldError}
         onChangeText={setText}

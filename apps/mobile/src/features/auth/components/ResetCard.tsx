@@ -47,7 +47,7 @@ export function ResetCard({ reset }: ResetCardProps): ReactNode {
       <Row>
         <IconTile icon="lock-reset" tone="secondary" />
         <AppText variant="cardTitle" isHeading>
-          Someone asked to reset {reset.isOwn ? 'your' : `${reset.displayName}’s`} sign-in
+          {reset.isOwn ? 'Your' : `${reset.displayName}’s`} sign-in is being reset
         </AppText>
       </Row>
       <AppText variant="secondary">

@@ -75,7 +75,11 @@ export function RestoreKeyScreen(): ReactNode {
       <Stack>
         <RecoveryKeyForm onSubmit={restorePrivateKey} />
         {user?.hasPasskey && (
-          <PasskeyButton label="Use my passkey" variant="outlined" onSubmit={restorePrivateKey} />
+          <PasskeyButton
+            label="Restore with my passkey"
+            variant="outlined"
+            onSubmit={restorePrivateKey}
+          />
         )}
         <Button
           label="I have lost my recovery key"
