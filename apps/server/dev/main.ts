@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { users } from '../src/features/auth/tables';
 import { DEV_DATABASE_URL } from './databaseAdministration';
+import { seedDemoFamily } from './demo/seedDemoFamily';
 import { startDevServer } from './startDevServer';
 
 const PREVIEW_URL = 'http://localhost:5173';
@@ -14,6 +16,9 @@ async function runDevServer(): Promise<void> {
     smtpPort: 1025,
     inboxPort: 1080,
   });
+  if ((await server.dependencies.database.$count(users)) === 0) {
+    await seedDemoFamily(server.app, server.dependencies);
+  }
   console.log(`Kinrelay is running.
   Preview     ${PREVIEW_URL}
   API         ${server.apiUrl}

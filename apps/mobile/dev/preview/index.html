@@ -6,6 +6,7 @@
     <title>Kinrelay preview</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />
+    <link rel="stylesheet" href="/panel/panel.css" />
   </head>
   <body>
     <main id="root"></main>

@@ -1,28 +1,17 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
-import { AccessibilityInfo } from 'react-native';
-import { App } from '@/App';
-import { createBrowserServices } from './createBrowserServices';
-import { blockRequestsWhileOffline } from './services/browserConnectivity';
+import { DevPanel } from './panel/DevPanel';
+import { renderApp } from './renderApp';
 
-blockRequestsWhileOffline();
+const root = createRoot(document.getElementById('root') as HTMLElement);
 
-// react-native-web does not implement this method.
-Object.assign(AccessibilityInfo, {
-  sendAccessibilityEvent(element: HTMLElement): void {
-    element.tabIndex = -1;
-    element.style.outline = 'none';
-    element.focus();
-  },
-});
-
-// react-native-web presses only buttons with Space.
-document.addEventListener('keydown', (event) => {
-  if (event.key === ' ' && event.target instanceof HTMLElement && event.target.ariaChecked) {
-    event.preventDefault();
-    event.target.click();
-  }
-});
-
-createRoot(document.getElementById('root') as HTMLElement).render(
-  <App services={createBrowserServices()} />
-);
+// The top-level page is the panel. The app runs in its frame, or alone at any other path.
+if (window === window.top && location.pathname === '/') {
+  root.render(
+    <QueryClientProvider client={new QueryClient()}>
+      <DevPanel />
+    </QueryClientProvider>
+  );
+} else {
+  renderApp(root);
+}
