@@ -149,6 +149,23 @@ CREATE TABLE "stored_files" (
 	"reserved_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "drill_reminders" (
+	"record_id" uuid PRIMARY KEY NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drills" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"opened_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	"confirmed_items" integer DEFAULT 0 NOT NULL,
+	"found_items" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "letter_archives" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"record_id" uuid NOT NULL,
@@ -453,6 +470,9 @@ ALTER TABLE "deleted_documents" ADD CONSTRAINT "deleted_documents_record_id_care
 ALTER TABLE "documents" ADD CONSTRAINT "documents_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drill_reminders" ADD CONSTRAINT "drill_reminders_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drills" ADD CONSTRAINT "drills_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drills" ADD CONSTRAINT "drills_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letter_archives" ADD CONSTRAINT "letter_archives_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_prompts" ADD CONSTRAINT "review_prompts_record_id_care_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sheet_prints" ADD CONSTRAINT "sheet_prints_id_care_records_id_fk" FOREIGN KEY ("id") REFERENCES "public"."care_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -513,6 +533,7 @@ CREATE INDEX "deleted_documents_record_id_index" ON "deleted_documents" USING bt
 CREATE INDEX "documents_record_id_index" ON "documents" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "documents_next_scan_at_index" ON "documents" USING btree ("next_scan_at") WHERE scan_state = 'pending';--> statement-breakpoint
 CREATE INDEX "stored_files_document_id_index" ON "stored_files" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "drills_record_id_index" ON "drills" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "letter_archives_record_id_index" ON "letter_archives" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "check_ins_next_reminder_at_index" ON "check_ins" USING btree ("next_reminder_at");--> statement-breakpoint
 CREATE INDEX "emergency_requests_member_id_sequence_index" ON "emergency_requests" USING btree ("member_id","sequence");--> statement-breakpoint

@@ -1,0 +1,77 @@
+import type { PlanOverview } from '@kinrelay/shared/billing/billingSchemas';
+import { PLAN_LIMITS, PLAN_NAMES, TRIAL_DAYS } from '@kinrelay/shared/billing/plans';
+import { formatFileSize } from '@kinrelay/shared/documents/fileSizes';
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { getServices } from '@/services/Services';
+import { describeSubscription } from '../describeSubscription';
+
+const USAGE_METERS = [
+  { key: 'recordCount', label: 'Care records', formatAmount: String },
+  { key: 'memberCount', label: 'Circle members', formatAmount: String },
+  { key: 'storageBytes', label: 'Vault storage', formatAmount: formatFileSize },
+] as const;
+
+interface CurrentPlanCardProps {
+  overview: PlanOverview;
+}
+
+export function CurrentPlanCard({
+  overview: { subscription, usage },
+}: CurrentPlanCardProps): ReactNode {
+  const needsAttention = subscription?.status === 'lapsed' || subscription?.status === 'grace';
+  return (
+    <Card>
+      <Row>
+        <IconTile
+          icon={needsAttention ? 'alert-outline' : 'star-four-points-outline'}
+          tone={needsAttention ? 'warning' : 'secondary'}
+          size={48}
+        />
+        <Stack gap="xxs" isFlexible>
+          <AppText variant="barTitle" isHeading>
+            {subscription ? `${PLAN_NAMES[subscription.plan]} plan` : 'You need no plan'}
+          </AppText>
+          <AppText variant="secondary">
+            {describeSubscription(subscription, getServices().clock.now())}
+          </AppText>
+        </Stack>
+      </Row>
+      {!subscription && (
+        <AppText color="onSurfaceVariant">
+          If you create a record of your own, you start a free {TRIAL_DAYS}-day Family trial.
+        </AppText>
+      )}
+      {subscription &&
+        USAGE_METERS.map(({ key, label, formatAmount }) => {
+          const limit = PLAN_LIMITS[subscription.plan][key];
+          const isLimited = Number.isFinite(limit);
+          return (
+            <Stack key={key} gap="xxs">
+              <Row>
+                <Stack isFlexible>
+                  <AppText variant="label">{label}</AppText>
+                </Stack>
+                <AppText variant="secondary">
+                  {formatAmount(usage[key]) +
+                    (isLimited ? ` of ${formatAmount(limit)}` : ', no limit')}
+                </AppText>
+              </Row>
+              {isLimited && (
+                <ProgressBar
+                  label={label}
+                  progress={usage[key] / limit}
+                  tone={usage[key] >= limit ? 'warning' : 'primary'}
+                />
+              )}
+            </Stack>
+          );
+        })}
+    </Card>
+  );
+}
