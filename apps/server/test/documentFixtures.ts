@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
+import { ZipFile } from 'yazl';
 
 export const PDF_CONTENT = Buffer.from('%PDF-1.4\n1 0 obj <<>> endobj\ntrailer <<>>\n%%EOF\n');
 
@@ -53,4 +56,32 @@ export async function uploadPhotoFixture(client, recordId, overrides = {}) {
 export async function listVisibleDocuments(client, recordId) {
   const response = await client.get(`/records/${recordId}`);
   return response.json().documents;
+}
+
+/** Returns a PDF header followed by spaces, `sizeBytes` in all. */
+export function buildPdfOfSize(sizeBytes) {
+  const content = Buffer.alloc(sizeBytes, ' ');
+  PDF_CONTENT.copy(content);
+  return content;
+}
+
+/** Lists the objects in the server's disk storage. */
+export async function listStoredFileKeys(server) {
+  return (await readdir(server.storageDirectory)).sort();
+}
+
+/** Returns a minimal Word file. `extraEntries` maps further paths in its archive to their text. */
+export function buildDocx(extraEntries = {}) {
+  const entries = {
+    '[Content_Types].xml':
+      '<Types><Override PartName="/word/document.xml" ContentType="application/vnd.openxmlformats-officedocument.wordprocessingml.document.main+xml"/></Types>',
+    'word/document.xml': '<w:document/>',
+    ...extraEntries,
+  };
+  const archive = new ZipFile();
+  for (const [path, text] of Object.entries(entries)) {
+    archive.addBuffer(Buffer.from(text), path);
+  }
+  archive.end();
+  return buffer(archive.outputStream);
 }

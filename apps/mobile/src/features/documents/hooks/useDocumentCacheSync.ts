@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@kinrelay/shared/common/dates';
 import { useEffect } from 'react';
 import { useRecordCacheStore, useRecordIndexStore } from '@/store/useRecordCacheStore';
 import { useWaitingUploadCount } from '@/store/useUploadQueueStore';
-import { useKeptIdsStore } from '../store/documentCache';
+import { useKeptIdsStore, useOpenDocumentStore } from '../store/documentCache';
 import { syncDocumentCache } from '../store/syncDocumentCache';
 
 const RETRY_DELAY_MS = MINUTE_MS;
@@ -12,6 +12,7 @@ export function useDocumentCacheSync(isConnected: boolean): void {
   const snapshots = useRecordCacheStore((state) => state.snapshots);
   const recordCount = useRecordIndexStore((state) => Object.keys(state.syncedAtByRecordId).length);
   const keptIds = useKeptIdsStore((state) => state.keptIds);
+  const openDocumentId = useOpenDocumentStore((state) => state.documentId);
   const waitingUploadCount = useWaitingUploadCount();
 
   useEffect(() => {
@@ -29,5 +30,5 @@ export function useDocumentCacheSync(isConnected: boolean): void {
       isCurrent = false;
       clearTimeout(retryTimer);
     };
-  }, [snapshots, recordCount, keptIds, waitingUploadCount, isConnected]);
+  }, [snapshots, recordCount, keptIds, openDocumentId, waitingUploadCount, isConnected]);
 }

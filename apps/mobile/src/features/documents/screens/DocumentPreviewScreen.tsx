@@ -1,11 +1,6 @@
-import {
-  useFocusEffect,
-  useIsFocused,
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -16,12 +11,15 @@ import {
   type LoadedDocumentProps,
 } from '../components/DocumentLoader';
 import { DocumentViewer } from '../components/DocumentViewer';
-import { getOriginalFile, loadDocumentFile, setKeptOnPhone } from '../store/documentCache';
+import {
+  getOriginalFile,
+  loadDocumentFile,
+  setKeptOnPhone,
+  useOpenDocumentStore,
+} from '../store/documentCache';
 
 function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
   const navigation = useNavigation();
-  // The details screen can remove the cached file, so the viewer loads it afresh on return.
-  const isFocused = useIsFocused();
   const sharing = useMutation({
     mutationFn: async () => {
       const uri = await loadDocumentFile(getOriginalFile(record.id, document));
@@ -33,7 +31,11 @@ function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
     },
   });
 
-  useFocusEffect(useCallback(() => setKeptOnPhone(document.id, true), [document.id]));
+  useEffect(() => {
+    setKeptOnPhone(document.id, true);
+    useOpenDocumentStore.setState({ documentId: document.id });
+    return () => useOpenDocumentStore.setState({ documentId: null });
+  }, [document.id]);
 
   return (
     <Screen
@@ -61,7 +63,7 @@ function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
         </>
       }
     >
-      {isFocused && <DocumentViewer recordId={record.id} document={document} />}
+      <DocumentViewer recordId={record.id} document={document} />
     </Screen>
   );
 }

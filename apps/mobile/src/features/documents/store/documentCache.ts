@@ -22,6 +22,11 @@ export const useKeptIdsStore = createPersistedUserStore<{ keptIds: string[] }>('
   keptIds: [],
 });
 
+/** The document on screen. Its files stay until it closes, even when it is no longer kept. */
+export const useOpenDocumentStore = createUserStore<{ documentId: string | null }>({
+  documentId: null,
+});
+
 /** The documents whose files have been found on disk, by record. */
 export const useCachedDocumentsStore = createUserStore<Record<string, string[] | undefined>>({});
 
@@ -34,7 +39,10 @@ export function setKeptOnPhone(id: string, isKept: boolean): void {
 }
 
 export function listKeptDocuments(record: RecordSnapshot): VaultDocument[] {
-  const keptIds = new Set(useKeptIdsStore.getState().keptIds);
+  const keptIds = new Set([
+    ...useKeptIdsStore.getState().keptIds,
+    useOpenDocumentStore.getState().documentId,
+  ]);
   return record.documents.filter(
     ({ id, scanState }) => scanState === 'clean' && (keptIds.has(record.id) || keptIds.has(id))
   );
@@ -57,6 +65,14 @@ export function getImageFile(
 ): DocumentFile {
   const path = `${getVariantDirectory(recordId, variant)}/${documentId}/${variant}.jpg`;
   return { documentId, variant, path };
+}
+
+/** Lists the files that viewing and sharing `document` need. */
+export function listOfflineFiles(recordId: string, document: VaultDocument): DocumentFile[] {
+  const originalFile = getOriginalFile(recordId, document);
+  return document.hasPreview
+    ? [getImageFile(recordId, document.id, 'preview'), originalFile]
+    : [originalFile];
 }
 
 /** Returns the file's URI, and downloads it first unless it is cached. Callers share a download. */

@@ -6,8 +6,6 @@ import { getServices } from '@/services/Services';
 import { createSerialRunner } from '@/store/createSerialRunner';
 import { createUserStore } from '@/store/createStores';
 import { syncRecord } from '@/store/syncRecords';
-import { useConnectivityStore } from '@/store/useConnectivityStore';
-import { useSessionStore } from '@/store/useSessionStore';
 import { showUpgradePrompt } from '@/store/useUpgradePromptStore';
 import {
   getQueuedUploads,
@@ -16,6 +14,7 @@ import {
   type QueuedUpload,
   type UploadStatus,
 } from '@/store/useUploadQueueStore';
+import { isConnected } from './isConnected';
 import { getUploadPath } from './uploadQueue';
 
 const IDLE_TIMEOUT_MS = 90 * SECOND_MS;
@@ -84,19 +83,13 @@ function getFailureStatus(error: unknown, failureCount: number): UploadStatus {
   };
 }
 
-function canSendUploads(): boolean {
-  return (
-    useSessionStore.getState().status === 'signedIn' && useConnectivityStore.getState().isOnline
-  );
-}
-
 /** Tries each waiting upload once, in order. One that fails does not block the others. */
 export const sendQueuedUploads = createSerialRunner(async () => {
   for (const upload of getQueuedUploads()) {
     if (
       upload.status.state !== 'waiting' ||
       !getQueuedUploads().includes(upload) ||
-      !canSendUploads()
+      !isConnected()
     ) {
       continue;
     }

@@ -1,15 +1,17 @@
 import type { VaultDocument } from '@kinrelay/shared/documents/documentSchemas';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
+import { getServices } from '@/services/Services';
 import { createSerialRunner } from '@/store/createSerialRunner';
 import { findSnapshot, useRecordCacheStore } from '@/store/useRecordCacheStore';
 import {
   getImageFile,
-  getOriginalFile,
   listKeptDocuments,
+  listOfflineFiles,
   loadDocumentFile,
   removeStaleFiles,
   useCachedDocumentsStore,
 } from './documentCache';
+import { isConnected } from './isConnected';
 import { removeObsoleteUploads } from './uploadQueue';
 
 function getSnapshots(): RecordSnapshot[] {
@@ -28,30 +30,51 @@ async function cachePhoto({ id, photoDocId }: RecordSnapshot): Promise<void> {
   }
 }
 
-async function cacheDocument(recordId: string, document: VaultDocument): Promise<void> {
-  // Earlier downloads may have taken minutes, during which access or the user's choice can change.
-  const record = findSnapshot(recordId);
-  if (!record || !listKeptDocuments(record).some(({ id }) => id === document.id)) {
-    return;
-  }
-  if (document.hasPreview) {
-    await loadDocumentFile(getImageFile(recordId, document.id, 'preview'));
-  }
-  await loadDocumentFile(getOriginalFile(recordId, document));
+function markDocumentCached(recordId: string, documentId: string): void {
   useCachedDocumentsStore.setState((state) => ({
-    [recordId]: [...(state[recordId] ?? []), document.id],
+    [recordId]: [...(state[recordId] ?? []), documentId],
   }));
 }
 
-async function cacheKeptDocuments(record: RecordSnapshot): Promise<void> {
+/** Lists the kept documents that are not on disk, and marks the others as cached. */
+async function listMissingDocuments(record: RecordSnapshot): Promise<VaultDocument[]> {
   const cachedIds = new Set(useCachedDocumentsStore.getState()[record.id]);
-  const errors: unknown[] = [];
+  const missingDocuments = [];
   for (const document of listKeptDocuments(record).filter(({ id }) => !cachedIds.has(id))) {
-    await cacheDocument(record.id, document).catch((error: unknown) => errors.push(error));
+    const uris = await Promise.all(
+      listOfflineFiles(record.id, document).map(({ path }) =>
+        getServices().fileCache.getFileUri(path)
+      )
+    );
+    if (uris.includes(null)) {
+      missingDocuments.push(document);
+    } else {
+      markDocumentCached(record.id, document.id);
+    }
   }
-  if (errors.length > 0) {
-    throw errors[0];
+  return missingDocuments;
+}
+
+async function cacheDocument(recordId: string, document: VaultDocument): Promise<void> {
+  // Earlier downloads may have taken minutes, during which access or the user's choice can change.
+  const record = findSnapshot(recordId);
+  if (record && listKeptDocuments(record).some(({ id }) => id === document.id)) {
+    await waitForAll(listOfflineFiles(recordId, document).map(loadDocumentFile));
+    markDocumentCached(recordId, document.id);
   }
+}
+
+/** One document that fails to download does not block the others. */
+async function cacheKeptDocuments(record: RecordSnapshot): Promise<void> {
+  const downloads = [];
+  for (const document of await listMissingDocuments(record)) {
+    if (isConnected()) {
+      const download = cacheDocument(record.id, document);
+      downloads.push(download);
+      await Promise.allSettled([download]);
+    }
+  }
+  await Promise.all(downloads);
 }
 
 // Two runners, so that a removal never waits for a long download.
