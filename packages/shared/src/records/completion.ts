@@ -29,7 +29,11 @@ export function getScopeCompletion(
     return 'notApplicable';
   }
   const entries = listContentFields(scope);
-  if (entries.every(([key, { isCoreField }]) => !isCoreField || isAnswered(values[key]))) {
+  // Many people go by their full name, so an empty `preferredName` is not a missing answer.
+  const coreEntries = entries.filter(
+    ([key, { isCoreField }]) => isCoreField && key !== 'preferredName'
+  );
+  if (coreEntries.every(([key]) => isAnswered(values[key]))) {
     return 'complete';
   }
   return entries.some(([key]) => isAnswered(values[key])) ? 'partial' : 'empty';

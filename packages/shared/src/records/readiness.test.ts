@@ -44,9 +44,9 @@ describe('getReadiness', () => {
     ],
     ['Safety flags', { forms: { safety: buildForm({ elopement: false, choking: false }) } }],
     ['Emergency contact', buildContacts('pcp', 'pharmacy')],
-    ['Primary care provider', buildContacts('emergency', 'pharmacy')],
+    ['Primary care', buildContacts('emergency', 'pharmacy')],
     ['Pharmacy', buildContacts('emergency', 'pcp')],
-    ['Insurance or Medicaid', { lists: { coverage: buildList() } }],
+    ['Health coverage', { lists: { coverage: buildList() } }],
     ['Successor', { members: [{ role: 'successor', state: 'invited' }] }],
   ])('withholds the badge when only "%s" is missing', (label, overrides) => {
     const { badge, checklist } = getReadiness(buildReadyRecord(overrides));

@@ -57,13 +57,13 @@ export function getReadiness({ photoDocId, forms, lists, members }: ReadinessInp
       isComplete: contactKinds.includes('emergency'),
     },
     {
-      label: 'Primary care provider',
+      label: 'Primary care',
       destination: 'contacts',
       isComplete: contactKinds.includes('pcp'),
     },
     { label: 'Pharmacy', destination: 'contacts', isComplete: contactKinds.includes('pharmacy') },
     {
-      label: 'Insurance or Medicaid',
+      label: 'Health coverage',
       destination: 'coverage',
       isComplete: Boolean(coverage?.items.length),
     },

@@ -9,7 +9,13 @@ export const COVERAGE_FIELDS = {
     isCoreField: true,
   },
   insurerName: { type: 'text', label: 'Plan or insurer', isCoreField: true },
-  memberIdEnc: { type: 'text', label: 'Member number', isSensitive: true, isCoreField: true },
+  memberIdEnc: {
+    type: 'text',
+    label: 'Member number',
+    help: 'Locked on this phone. Only people you allow can read it.',
+    isSensitive: true,
+    isCoreField: true,
+  },
   group: { type: 'text', label: 'Group number', isSensitive: true, isCoreField: true },
   insurerPhone: { type: 'phone', label: 'Phone on the card', isCoreField: true },
   recertDue: {

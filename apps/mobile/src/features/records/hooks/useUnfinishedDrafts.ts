@@ -22,3 +22,11 @@ export function useUnfinishedDrafts(recordId: string): DraftTarget[] {
     )
   );
 }
+
+/** Counts the drafts with typed changes, which signing out would discard. */
+export function useChangedDraftCount(): number {
+  return useDraftStore(
+    ({ drafts }) =>
+      Object.values(drafts).filter((draft) => listChangedKeys(draft).length > 0).length
+  );
+}

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
 import { RowCard } from '@/components/ui/RowCard';
 import { Stack } from '@/components/ui/Stack';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
@@ -44,6 +45,17 @@ export function ListEditor({ record, scope, isCompact }: ListEditorProps): React
   const canBeNoneKnown =
     NONE_KNOWN_SCOPES.includes(scope) && items.every(({ fields }) => fields.isStopped);
 
+  const noneKnownCheckbox = canBeNoneKnown && (
+    <FieldLabelSuffix suffix={SCOPE_LABELS[scope]}>
+      <CheckboxRow
+        label={NONE_KNOWN_TEXT}
+        isChecked={isNoneKnown}
+        onChange={(isChecked) =>
+          enqueueEdit(recordId, { type: 'setNoneKnown', scope, isNoneKnown: isChecked })
+        }
+      />
+    </FieldLabelSuffix>
+  );
   return (
     <Stack>
       {draftTargets.map((target) => (
@@ -58,17 +70,7 @@ export function ListEditor({ record, scope, isCompact }: ListEditorProps): React
       {!isCompact && canBeNoneKnown && (
         <EmptyScopeCard state={isNoneKnown ? 'noneKnown' : 'unanswered'} />
       )}
-      {canBeNoneKnown && (
-        <FieldLabelSuffix suffix={SCOPE_LABELS[scope]}>
-          <CheckboxRow
-            label={NONE_KNOWN_TEXT}
-            isChecked={isNoneKnown}
-            onChange={(isChecked) =>
-              enqueueEdit(recordId, { type: 'setNoneKnown', scope, isNoneKnown: isChecked })
-            }
-          />
-        </FieldLabelSuffix>
-      )}
+      {!isCompact && noneKnownCheckbox}
       {isCompact && items.length > 0 && (
         <RowCard>
           {items.map(({ id, fields }) => (
@@ -84,7 +86,10 @@ export function ListEditor({ record, scope, isCompact }: ListEditorProps): React
         </RowCard>
       )}
       {isCompact ? (
-        <AddItemButton recordId={recordId} scope={scope} isCompact />
+        <Row gap="md" isWrapping>
+          <AddItemButton recordId={recordId} scope={scope} isCompact />
+          {noneKnownCheckbox}
+        </Row>
       ) : (
         items.map((item) => (
           <ItemCard
