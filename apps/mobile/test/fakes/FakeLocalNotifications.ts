@@ -2,6 +2,8 @@ export class FakeLocalNotifications {
   permission = 'granted';
   /** What the user chooses in the system's prompt. */
   promptResult = 'granted';
+  /** The link of the notification that started the app, if one did. */
+  launchLinkPath = null;
   hasOpenedSettings = false;
   displayedNotifications = [];
   scheduledNotifications = [];
@@ -35,6 +37,10 @@ export class FakeLocalNotifications {
 
   onPress(listener) {
     this.pressListeners.add(listener);
+    if (this.launchLinkPath) {
+      listener(this.launchLinkPath);
+      this.launchLinkPath = null;
+    }
     return () => this.pressListeners.delete(listener);
   }
 

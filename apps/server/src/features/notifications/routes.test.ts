@@ -191,6 +191,12 @@ describe('inbox', () => {
 });
 
 describe('link page', () => {
+  it('answers the HEAD request of a mail scanner', async () => {
+    const response = await server.createClient().sendRequest('HEAD', '/open/check-in');
+
+    expect(response.statusCode).toBe(200);
+  });
+
   it.each([
     ['check-in', 'kinrelay://check-in'],
     ['records/7/parts/dayProgram', 'kinrelay://records/7/parts/dayProgram'],

@@ -65,6 +65,14 @@ describe('routing', () => {
     expect(listRecipients()).toEqual(['sofia@example.org']);
   });
 
+  it('keeps no row for an address with no account after sending', async () => {
+    await notifyUser({ recipient: { email: 'sofia@example.org' } });
+
+    await sendEmailsAfter(0);
+
+    expect(await server.database.$count(notifications)).toBe(0);
+  });
+
   it.each([
     [29, 0],
     [30, 1],

@@ -78,7 +78,12 @@ function sendNextEmail(dependencies: Dependencies): Promise<boolean> {
       await scheduleRetry(context.database, email, clock.now());
       return true;
     }
-    await settleEmail(context.database, email, outcome, clock.now());
+    if (notification.userId) {
+      await settleEmail(context.database, email, outcome, clock.now());
+    } else {
+      // No inbox shows it, and no account deletion would remove its address.
+      await context.database.delete(notifications).where(eq(notifications.id, notification.id));
+    }
     return true;
   });
 }

@@ -10,9 +10,20 @@ import { refreshCheckIn } from '@/store/useCheckInStore';
 import { useConnectivityStore } from '@/store/useConnectivityStore';
 import { useSessionStore } from '@/store/useSessionStore';
 
+// `stale` leaves out the queries that never expire, such as a downloaded file.
 const refreshAccountData = createSerialRunner(async () => {
-  await Promise.all([refreshCheckIn(), queryClient.invalidateQueries()]);
+  await Promise.all([refreshCheckIn(), queryClient.invalidateQueries({ stale: true })]);
 });
+
+/** Follows each of the user's own saves too, so it reloads only what names the record. */
+function refreshRecordData(recordId: string): void {
+  void syncRecord(recordId);
+  void refreshCheckIn();
+  void queryClient.invalidateQueries({
+    stale: true,
+    predicate: ({ queryKey }) => queryKey.includes(recordId),
+  });
+}
 
 /** A notification that could not be shown is left unacknowledged, so the server e-mails it. */
 async function showNotification({
@@ -29,7 +40,11 @@ async function showNotification({
 }
 
 function handlePushEvent(event: PushEvent): void {
-  void (event.type === 'record_changed' ? syncRecord(event.recordId) : syncRecords());
+  if (event.type === 'record_changed') {
+    refreshRecordData(event.recordId);
+    return;
+  }
+  void syncRecords();
   void refreshAccountData();
   if (event.type === 'notification') {
     showNotification(event).catch(() => undefined);

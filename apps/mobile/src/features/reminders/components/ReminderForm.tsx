@@ -64,7 +64,7 @@ export function ReminderForm({ record, reminder }: ReminderFormProps): ReactNode
     </>
   );
   return (
-    <Screen title={reminder ? 'Edit reminder' : 'New reminder'} footer={footer}>
+    <Screen title={`Reminder for ${record.name}`} footer={footer}>
       {reminder?.isDerived ? (
         <>
           <AppText variant="dialogTitle" isHeading>

@@ -1,6 +1,7 @@
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { canCreateReminders } from '@kinrelay/shared/reminders/reminderPermissions';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Notice } from '@/components/ui/Notice';
@@ -41,12 +42,14 @@ export function ReminderList({
   const footer = (
     <>
       {confirmation && (
-        <Notice
-          tone="success"
-          message={confirmation.message}
-          action={{ label: 'Undo', onPress: confirmation.undoCompletion }}
-          onDismiss={completion.dismissConfirmation}
-        />
+        <ScrollView style={styles.confirmation}>
+          <Notice
+            tone="success"
+            message={confirmation.message}
+            action={{ label: 'Undo', onPress: confirmation.undoCompletion }}
+            onDismiss={completion.dismissConfirmation}
+          />
+        </ScrollView>
       )}
       {editableRecords.length > 0 && <AddReminderButton records={editableRecords} />}
     </>
@@ -78,3 +81,8 @@ export function ReminderList({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Large text or a long title must not push the list off the screen.
+  confirmation: { maxHeight: 160 },
+});
