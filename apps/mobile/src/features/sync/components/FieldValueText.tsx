@@ -1,11 +1,12 @@
 import { isSensitiveField, type FieldValue } from '@kinrelay/shared/records/fieldDeclarations';
-import { formatFieldValue } from '@kinrelay/shared/records/formatFields';
 import type { RecordScope } from '@kinrelay/shared/records/scopes';
 import { findFieldDeclaration, type FieldPath } from '@kinrelay/shared/sync/fieldDifferences';
 import type { ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
 import { LabelledValue } from '@/components/ui/LabelledValue';
 import { SensitiveField } from '@/features/keys/components/SensitiveField';
 import { useRecord } from '@/store/recordSelectors';
+import { formatEditedValue } from '../formatEditedValue';
 
 export interface ItemReference {
   recordId: string;
@@ -19,16 +20,21 @@ interface FieldValueTextProps {
   path: FieldPath;
   label: string;
   value: FieldValue;
+  /** Draws label and value as one muted line, so that an old dose is not read as the new one. */
+  isReplaced?: boolean;
 }
 
 /** Selectable text, so that it can be copied. A sensitive value is masked until it is revealed. */
-export function FieldValueText({ item, path, label, value }: FieldValueTextProps): ReactNode {
+export function FieldValueText({
+  item,
+  path,
+  label,
+  value,
+  isReplaced,
+}: FieldValueTextProps): ReactNode {
   const record = useRecord(item.recordId);
   const declaration = findFieldDeclaration(item.scope, path);
-  if (!declaration) {
-    return <LabelledValue label={label} value="Update the app to see this answer" />;
-  }
-  if (record && isSensitiveField(declaration) && typeof value === 'string') {
+  if (record && declaration && isSensitiveField(declaration) && typeof value === 'string') {
     return (
       <SensitiveField
         record={record}
@@ -40,5 +46,12 @@ export function FieldValueText({ item, path, label, value }: FieldValueTextProps
       />
     );
   }
-  return <LabelledValue label={label} value={formatFieldValue(declaration, value) || 'Removed'} />;
+  const text = formatEditedValue(declaration, value);
+  return isReplaced ? (
+    <AppText variant="secondary" selectable>
+      {label}: {text}
+    </AppText>
+  ) : (
+    <LabelledValue label={label} value={text} />
+  );
 }

@@ -1,11 +1,11 @@
-import { isSensitiveField, type FieldValue } from '@kinrelay/shared/records/fieldDeclarations';
-import { formatFieldValue } from '@kinrelay/shared/records/formatFields';
+import { isSensitiveField } from '@kinrelay/shared/records/fieldDeclarations';
 import type { ChangeAuthor } from '@kinrelay/shared/sync/editConflicts';
 import { findFieldDeclaration } from '@kinrelay/shared/sync/fieldDifferences';
 import type { ConflictChoice, FieldConflict } from '@kinrelay/shared/sync/mergeFields';
 import type { ReactNode } from 'react';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { formatAuthor } from '../formatAuthor';
+import { formatEditedValue } from '../formatEditedValue';
 import { FieldValueText, type ItemReference } from './FieldValueText';
 
 const CURRENT_LABEL = 'The saved one';
@@ -32,8 +32,6 @@ export function ValueChoice({
   const declaration = findFieldDeclaration(item.scope, conflict);
   // A radio button cannot contain a reveal button, so sensitive values stand under the choice.
   const isSensitive = declaration && isSensitiveField(declaration);
-  const formatValue = (value: FieldValue): string =>
-    (declaration && formatFieldValue(declaration, value)) || 'Removed';
 
   return (
     <>
@@ -43,12 +41,12 @@ export function ValueChoice({
         options={[
           {
             value: 'current',
-            label: isSensitive ? CURRENT_LABEL : formatValue(currentValue),
-            description: `In the record now. Saved by ${formatAuthor(conflict)}.`,
+            label: isSensitive ? CURRENT_LABEL : formatEditedValue(declaration, currentValue),
+            description: `Saved in the record by ${formatAuthor(conflict)}.`,
           },
           {
             value: 'edited',
-            label: isSensitive ? EDITED_LABEL : formatValue(editedValue),
+            label: isSensitive ? EDITED_LABEL : formatEditedValue(declaration, editedValue),
             description: `Entered on this phone by ${editedByName}.`,
           },
         ]}

@@ -5,8 +5,9 @@ import type { ConflictChoice } from '@kinrelay/shared/sync/mergeFields';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { resendEdit } from '../store/editDecisions';
+import { discardEdit, resendEdit } from '../store/editDecisions';
 import type { ConflictProps } from './ConflictProps';
+import { DiscardEditButton } from './DiscardEditButton';
 import { EditDetails } from './EditDetails';
 import { ValueChoice } from './ValueChoice';
 
@@ -24,7 +25,8 @@ export function ValueConflicts({ entry, edit, conflict }: ConflictProps): ReactN
       conflict,
       (path) => choices[getFieldPathKey(path)] ?? 'current'
     );
-    return resendEdit(entry, decidedEdit);
+    const isAnyValueKept = hasOtherChanges || Object.values(choices).includes('edited');
+    return isAnyValueKept ? resendEdit(entry, decidedEdit) : discardEdit(entry);
   }
 
   return (
@@ -55,6 +57,7 @@ export function ValueConflicts({ entry, edit, conflict }: ConflictProps): ReactN
         isDisabled={!isDecided}
         onPress={handleSave}
       />
+      {hasOtherChanges && <DiscardEditButton entry={entry} label="Discard all of my changes" />}
     </>
   );
 }

@@ -66,7 +66,7 @@ it('shows who changed a dose, when, and both values', async () => {
     await screen.findByText(/Changed by Sofia Alvarez on February 2\d, 2027/)
   ).toBeOnTheScreen();
   expect(screen.getByText('150 mg')).toBeOnTheScreen();
-  expect(screen.getByText('100 mg')).toBeOnTheScreen();
+  expect(screen.getByText('Before: 100 mg')).toBeOnTheScreen();
 });
 
 it('restores an earlier dose over the current one', async () => {
