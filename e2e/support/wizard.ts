@@ -42,7 +42,7 @@ export async function fillHealthStep(phone) {
   await phone.pressButton('Done');
 
   await phone.pressButton('Add medication');
-  await chooseOption(phone, 'On a schedule, How it is taken');
+  await chooseOption(phone, 'On a schedule, When it is taken');
   await fillFields(phone, 2, {
     'Medication name': 'Levetiracetam',
     Dose: '750 mg',

@@ -15,7 +15,7 @@ export const MEDICATION_FIELDS = {
   },
   kind: {
     type: 'enum',
-    label: 'How it is taken',
+    label: 'When it is taken',
     options: {
       scheduled: 'On a schedule',
       as_needed: 'As needed',

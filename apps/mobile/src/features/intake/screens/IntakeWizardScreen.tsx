@@ -14,6 +14,7 @@ import { LapsedPlanNotice } from '@/features/billing/components/LapsedPlanNotice
 import { SuccessorSetup } from '@/features/members/components/SuccessorSetup';
 import { DraftErrorNotice } from '@/features/records/components/editor/DraftErrorNotice';
 import { ScopeEditor } from '@/features/records/components/editor/ScopeEditor';
+import { HeaderButton } from '@/features/records/components/HeaderButton';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { SCOPE_ICONS } from '@/features/records/scopeIcons';
 import { publishFormDraft } from '@/features/records/store/publishFormDraft';
@@ -69,7 +70,11 @@ function IntakeWizard({ record }: IntakeWizardProps): ReactNode {
         title={`Step ${position}`}
         onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
         headerAction={
-          <Button label="Save and exit" variant="text" isCompact onPress={handleExit} />
+          <HeaderButton
+            label="Save and exit"
+            icon="content-save-move-outline"
+            onPress={handleExit}
+          />
         }
         footer={
           isLastStep ? (

@@ -15,6 +15,7 @@ import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
 import type { Tone } from '@/theme/colors';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { listReadableFields } from '../listReadableFields';
 import { FieldValueList } from './FieldValueList';
 import { LastChangeLink } from './LastChangeLink';
@@ -41,6 +42,7 @@ interface ItemCardProps {
 
 /** One allergy, medication, plan, contact or coverage. Its choices are drawn as pills. */
 export function ItemCard({ record, scope, item, action, hasHistory }: ItemCardProps): ReactNode {
+  const isNarrowLayout = useIsNarrowLayout();
   const fields: FieldValues = item.fields;
   const title = getItemTitle(scope, fields);
   const entries = listReadableFields(record.permissions, scope);
@@ -65,7 +67,7 @@ export function ItemCard({ record, scope, item, action, hasHistory }: ItemCardPr
     <Card>
       <Row>
         <Stack gap="xxs" isFlexible>
-          <AppText variant="barTitle" isHeading>
+          <AppText variant={isNarrowLayout ? 'label' : 'barTitle'} isHeading>
             {title}
           </AppText>
           <Row gap="xs" isWrapping>

@@ -9,6 +9,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { RecordPhoto } from '@/features/documents/components/RecordPhoto';
 import { getServices } from '@/services/Services';
 import { getRecordStatus } from '../getRecordStatus';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 
 function formatDetails({ forms, timeZone }: RecordSnapshot): string {
   const { preferredName, dob } = forms.identity?.fields ?? {};
@@ -26,11 +27,14 @@ interface RecordIdentityProps {
 
 /** The photo, name and badge that open a record's card and its overview. */
 export function RecordIdentity({ record, trailing }: RecordIdentityProps): ReactNode {
+  const isNarrowLayout = useIsNarrowLayout();
+  const photo = <RecordPhoto record={record} size={64} />;
   const details = formatDetails(record);
   return (
     <Row>
-      <RecordPhoto record={record} size={64} />
+      {!isNarrowLayout && photo}
       <Stack gap="xxs" isFlexible>
+        {isNarrowLayout && photo}
         <AppText variant="dialogTitle">{record.name}</AppText>
         {details ? <AppText variant="secondary">{details}</AppText> : null}
         {record.permissions.role !== 'owner' && (

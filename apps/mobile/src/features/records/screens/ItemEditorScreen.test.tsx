@@ -126,7 +126,7 @@ describe('a new medication', () => {
     renderEditor(buildId());
 
     typeText('Medication name', 'Midazolam');
-    await pressControl('radio', `${optionLabel}, How it is taken`);
+    await pressControl('radio', `${optionLabel}, When it is taken`);
     typeText('Shortest time between doses', '10 minutes');
     typeText('Most in 24 hours', '2 doses');
     await pressControl('button', 'Done');
@@ -142,7 +142,7 @@ describe('a new medication', () => {
   it('shows the error beside an invalid taper step and keeps the text', async () => {
     renderEditor(buildId());
     typeText('Medication name', 'Topiramate');
-    await pressControl('radio', 'Tapering, How it is taken');
+    await pressControl('radio', 'Tapering, When it is taken');
     await pressControl('button', 'Add taper step');
     pickDate('First day, taper step 1', '2027-03-07');
     pickDate('Last day, taper step 1', '2027-03-01');

@@ -9,7 +9,7 @@ import {
 } from '@kinrelay/shared/records/scopes';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -17,6 +17,7 @@ import { LapsedPlanNotice } from '@/features/billing/components/LapsedPlanNotice
 import { LinkedDocuments } from '@/features/documents/components/LinkedDocuments';
 import { AllergyNotice } from '@/features/sections/components/AllergyNotice';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
+import { SPACING } from '@/theme/metrics';
 import { AddItemButton } from '../components/editor/AddItemButton';
 import { ScopeEditor } from '../components/editor/ScopeEditor';
 import { LastChangeLink } from '../components/LastChangeLink';
@@ -43,21 +44,16 @@ function ScopePage({ record, scope }: ScopePageProps): ReactNode {
     <Screen
       title={SCOPE_LABELS[scope]}
       footer={canEdit && isListScope(scope) && <AddItemButton recordId={record.id} scope={scope} />}
-      headerAction={
-        isListScope(scope) ? (
-          listHistoryButton
-        ) : (
-          <View>
-            <SyncStatusPill recordId={record.id} itemKey={scope} />
-          </View>
-        )
-      }
+      headerAction={isListScope(scope) && listHistoryButton}
     >
       <LapsedPlanNotice record={record} />
       <View>
-        <AppText variant="label" color="primary">
-          {record.name}
-        </AppText>
+        <View style={styles.nameRow}>
+          <AppText variant="label" color="primary">
+            {record.name}
+          </AppText>
+          {!isListScope(scope) && <SyncStatusPill recordId={record.id} itemKey={scope} />}
+        </View>
         {canEdit && (
           <AppText color="onSurfaceVariant">
             {SCOPE_HELP[scope]}
@@ -87,3 +83,14 @@ export function RecordScopeScreen({
     </RecordLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as the sync pill, so that the form does not move when the pill appears.
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: SPACING.xl,
+  },
+});

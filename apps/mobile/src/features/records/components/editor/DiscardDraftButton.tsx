@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import {
   deleteDraft,
@@ -8,6 +7,7 @@ import {
   useDraftStore,
   type ItemTarget,
 } from '../../store/useDraftStore';
+import { HeaderButton } from '../HeaderButton';
 
 interface DiscardDraftButtonProps {
   target: ItemTarget;
@@ -30,13 +30,7 @@ export function DiscardDraftButton({ target, onDiscard }: DiscardDraftButtonProp
   return (
     <>
       {hasChanges && (
-        <Button
-          label="Discard"
-          variant="text"
-          tone="neutral"
-          isCompact
-          onPress={() => setIsConfirming(true)}
-        />
+        <HeaderButton label="Discard" icon="undo" onPress={() => setIsConfirming(true)} />
       )}
       <ConfirmDialog
         isOpen={isConfirming}

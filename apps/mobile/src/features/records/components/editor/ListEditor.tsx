@@ -8,6 +8,7 @@ import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { SCOPE_LABELS, type ListScope } from '@kinrelay/shared/records/scopes';
 import { sortItems } from '@kinrelay/shared/records/sortItems';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -88,7 +89,7 @@ export function ListEditor({ record, scope, isCompact }: ListEditorProps): React
       {isCompact ? (
         <Row gap="md" isWrapping>
           <AddItemButton recordId={recordId} scope={scope} isCompact />
-          {noneKnownCheckbox}
+          {canBeNoneKnown && <View style={styles.checkbox}>{noneKnownCheckbox}</View>}
         </Row>
       ) : (
         items.map((item) => (
@@ -111,3 +112,7 @@ export function ListEditor({ record, scope, isCompact }: ListEditorProps): React
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  checkbox: { flexGrow: 1, flexBasis: 140 },
+});

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/useAppTheme';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 
 function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return count === 0 ? `No ${plural} yet` : `${count} ${count === 1 ? singular : plural}`;
@@ -20,7 +20,7 @@ interface FeatureTilesProps {
 export function FeatureTiles({ record }: FeatureTilesProps): ReactNode {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
-  const width = useColumnWidth();
+  const width = useIsNarrowLayout() ? '100%' : '50%';
   const { documents, reminders, members, handoff, permissions } = record;
   const isOwner = permissions.role === 'owner';
   const tiles = [

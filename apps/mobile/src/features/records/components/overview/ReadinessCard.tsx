@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/theme/metrics';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 
 interface ReadinessCardProps {
   record: RecordSnapshot;
@@ -19,7 +19,7 @@ interface ReadinessCardProps {
 
 export function ReadinessCard({ record }: ReadinessCardProps): ReactNode {
   const navigation = useNavigation();
-  const width = useColumnWidth();
+  const width = useIsNarrowLayout() ? '100%' : '50%';
   const recordId = record.id;
   const { checklist, badge } = getReadiness(record);
   const completeEntries = checklist.filter(({ isComplete }) => isComplete);
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   entry: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xxs,
+    gap: SPACING.xs,
     paddingVertical: SPACING.xxs,
   },
 });

@@ -22,6 +22,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useUnfinishedDrafts } from '../../hooks/useUnfinishedDrafts';
 import { SCOPE_ICONS } from '../../scopeIcons';
 
@@ -59,6 +60,7 @@ interface ScopeRowsProps {
 /** The readable parts among `scopes`, each with its completion mark. */
 export function ScopeRows({ record, title, scopes }: ScopeRowsProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const draftTargets = useUnfinishedDrafts(record.id);
   const readableScopes = scopes.filter((scope) => canReadScope(record.permissions, scope));
   if (readableScopes.length === 0) {
@@ -74,7 +76,7 @@ export function ScopeRows({ record, title, scopes }: ScopeRowsProps): ReactNode 
           return (
             <ListRow
               key={scope}
-              icon={SCOPE_ICONS[scope]}
+              icon={isNarrowLayout ? undefined : SCOPE_ICONS[scope]}
               title={SCOPE_LABELS[scope]}
               description={summary || text}
               accessibilityLabel={[
@@ -85,7 +87,7 @@ export function ScopeRows({ record, title, scopes }: ScopeRowsProps): ReactNode 
               ]
                 .filter(Boolean)
                 .join(', ')}
-              trailing={<Icon {...markProps} size={20} />}
+              trailing={!isNarrowLayout && <Icon {...markProps} size={20} />}
               onPress={() => navigation.navigate('RecordScope', { recordId: record.id, scope })}
             >
               {hasDraft && (
