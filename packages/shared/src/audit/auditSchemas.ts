@@ -5,7 +5,7 @@ export const AUDIT_KINDS = ['read', 'edit', 'circle', 'handoff'] as const;
 export type AuditKind = (typeof AUDIT_KINDS)[number];
 
 export const AUDIT_KIND_LABELS: Record<AuditKind, string> = {
-  read: 'Views and downloads',
+  read: 'Views',
   edit: 'Changes',
   circle: 'Circle',
   handoff: 'Hand-off',

@@ -58,8 +58,8 @@ export function describeScopeGrants(grants: Grant[]): string | null {
 export function describeGrants(grants: Grant[]): string {
   const phrases = [
     describeScopeGrants(grants),
-    grants.includes('emergencySheet') && 'Emergency sheet',
-    grants.includes('staffPlan') && 'Staff plan',
+    grants.includes('emergencySheet') && 'Has the emergency sheet',
+    grants.includes('staffPlan') && 'Has a staff plan',
   ];
   return phrases.filter(Boolean).join(' · ') || 'Can see only the name';
 }

@@ -177,8 +177,8 @@ describe('exporting the log', () => {
 
     expect(response.body.split('\r\n')).toEqual([
       '\uFEFF"Time (UTC)","Person","Kind","What happened","Your IP address"',
-      `"'2027-03-01T12:00:00.000Z","Maria Alvarez","Views and downloads","Maria Alvarez exported the activity log.","'127.0.0.1"`,
-      `"'2027-03-01T12:00:00.000Z","Sofia Alvarez","Views and downloads","Sofia Alvarez viewed the record.",`,
+      `"'2027-03-01T12:00:00.000Z","Maria Alvarez","Views","Maria Alvarez exported the activity log.","'127.0.0.1"`,
+      `"'2027-03-01T12:00:00.000Z","Sofia Alvarez","Views","Sofia Alvarez viewed the record.",`,
       `"'2027-03-01T12:00:00.000Z","Maria Alvarez","Changes","Maria Alvarez created the record.","'127.0.0.1"`,
       '',
     ]);

@@ -2,15 +2,15 @@ import { and, eq } from 'drizzle-orm';
 import type { TransactionContext } from '../../database/runInTransaction';
 import { insertAuditEvent } from '../audit/insertAuditEvent';
 import type { Caller } from '../auth/authenticateSession';
+import { isMemberReleased } from '../handoff/isMemberReleased';
 import { isMemberActive } from '../members/isMemberActive';
-import { isMemberReleased } from '../members/memberConditions';
 import { findMembers, listUserRecordIds } from '../members/memberQueries';
 import { members } from '../members/tables';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { getRecordHeader } from '../records/getRecordHeader';
 import { markRecordChanged } from '../records/markRecordChanged';
-import { upsertWrappedKey } from './wrappedKeyQueries';
 import { listEntitledUsers } from './listEntitledUsers';
+import { upsertWrappedKey } from './wrappedKeyQueries';
 
 /** Asks the holders who may deliver the key: the owner and released successors. */
 async function requestKeyConfirmation(

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@kinrelay/shared/common/dates';
+import { decryptField, encryptField } from '@kinrelay/shared/keys/fieldEncryption';
 import { generateRecordKey, unwrapRecordKey } from '@kinrelay/shared/keys/recordKey';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -16,6 +18,7 @@ import {
   createRecordKeyFixture,
   deliverRecordKeyFixture,
 } from '../../../test/keyFixtures';
+import { addItemFixture, fetchRecord } from '../../../test/recordFixtures';
 import { runInTransaction } from '../../database/runInTransaction';
 import { handoffRules } from '../handoff/tables';
 import { handleKeyPairReplaced } from './handleKeyPairReplaced';
@@ -38,7 +41,7 @@ async function createDeliveredKeyFixture(memberOverrides) {
 }
 
 async function getKeyState(user, recordId) {
-  return (await user.get(`/records/${recordId}`)).json().recordKey;
+  return (await fetchRecord(user, recordId)).recordKey;
 }
 
 async function unwrapOwnCopy(user, recordId) {
@@ -104,7 +107,7 @@ describe('delivering the record key', () => {
   it('withholds the copy of an unreleased successor', async () => {
     const { member, recordId } = await createDeliveredKeyFixture();
 
-    const snapshot = (await member.get(`/records/${recordId}`)).json();
+    const snapshot = await fetchRecord(member, recordId);
 
     expect(snapshot.members[0].hasRecordKey).toBe(true);
     expect(snapshot.recordKey.wrappedKey).toBeNull();
@@ -119,13 +122,21 @@ describe('delivering the record key', () => {
     expect(await unwrapOwnCopy(member, recordId)).toEqual(recordKey);
   });
 
-  it('sends the copy to a released successor in a new session', async () => {
-    const { member, recordId, recordKey } = await createDeliveredKeyFixture();
+  it('lets a released successor decrypt a field in a new session', async () => {
+    const { owner, member, recordId, recordKey } = await createDeliveredKeyFixture();
+    const location = { scope: 'coverage', rowId: randomUUID(), fieldKey: 'memberIdEnc' };
+    const fields = {
+      kind: 'medicaid',
+      memberIdEnc: encryptField('0047 1193', recordKey, location),
+    };
+    await addItemFixture(owner, recordId, 'coverage', fields, location.rowId);
     await releaseSuccessor(member);
 
     const newSession = await createSessionFixture(server, member);
+    const [coverage] = (await fetchRecord(newSession, recordId)).lists.coverage.items;
+    const unwrappedKey = await unwrapOwnCopy(newSession, recordId);
 
-    expect(await unwrapOwnCopy(newSession, recordId)).toEqual(recordKey);
+    expect(decryptField(coverage.fields.memberIdEnc, unwrappedKey, location)).toBe('0047 1193');
   });
 
   it('succeeds on a lapsed plan', async () => {
@@ -246,7 +257,7 @@ describe('when the owner never reopens the app', () => {
   it('tells the successor that their key is missing', async () => {
     const { member, recordId } = await createCircleFixture();
 
-    const snapshot = (await member.get(`/records/${recordId}`)).json();
+    const snapshot = await fetchRecord(member, recordId);
 
     expect(snapshot.members[0].hasRecordKey).toBe(false);
   });

@@ -10,6 +10,8 @@ import {
   listNotificationKinds,
   setSubscriptionFixture,
 } from '../../../test/fixtures';
+import { fetchRecord } from '../../../test/recordFixtures';
+import { members } from './tables';
 
 const server = await createTestServer();
 
@@ -33,10 +35,6 @@ async function createInvitationFixture(overrides) {
   return { owner, recordId, invitee, memberUrl, invitationUrl: `/invitations/${id}` };
 }
 
-async function getSnapshot(user, recordId) {
-  return (await user.get(`/records/${recordId}`)).json();
-}
-
 describe('inviting', () => {
   it('lists the invitation for its recipient and notifies them', async () => {
     const { invitee } = await createInvitationFixture();
@@ -57,15 +55,15 @@ describe('inviting', () => {
   it('does not reveal to the owner that the address has an account', async () => {
     const { owner, recordId } = await createInvitationFixture();
 
-    const { members } = await getSnapshot(owner, recordId);
+    const snapshot = await fetchRecord(owner, recordId);
 
-    expect(members).toMatchObject([{ state: 'invited', displayName: null }]);
+    expect(snapshot.members).toMatchObject([{ state: 'invited', displayName: null }]);
   });
 
   it('arms the emergency rule of a successor', async () => {
     const { owner, recordId } = await createInvitationFixture({ role: 'successor' });
 
-    const { handoff } = await getSnapshot(owner, recordId);
+    const { handoff } = await fetchRecord(owner, recordId);
 
     expect(handoff.rules).toMatchObject([{ trigger: 'emergency', state: 'armed' }]);
   });
@@ -99,12 +97,12 @@ describe('inviting', () => {
 
   it('refuses a duplicate invitation and changes nothing', async () => {
     const { owner, recordId, invitee } = await createInvitationFixture();
-    const previousSnapshot = await getSnapshot(owner, recordId);
+    const previousSnapshot = await fetchRecord(owner, recordId);
 
     const response = await inviteMember(owner, recordId, invitee.email, { role: 'successor' });
 
     expect(response.json().code).toBe('member_already_invited');
-    expect(await getSnapshot(owner, recordId)).toEqual(previousSnapshot);
+    expect(await fetchRecord(owner, recordId)).toEqual(previousSnapshot);
   });
 
   it.each([
@@ -119,6 +117,29 @@ describe('inviting', () => {
     const response = await inviteMember(owner, recordId, 'sofia@example.org', overrides);
 
     expect([response.statusCode, response.json().details.field]).toEqual([400, field]);
+  });
+
+  it('e-mails an address that has no account', async () => {
+    const { owner, recordId } = await createOwnerFixture(server);
+    await inviteMember(owner, recordId, 'newcomer@example.org');
+
+    await server.runJobs();
+
+    expect(server.mailbox.getMessages('newcomer@example.org')).toMatchObject([
+      { subject: 'Maria Alvarez invited you to Daniel Alvarez’s care circle' },
+    ]);
+  });
+
+  it('returns 429 after 200 invitations in a day, withdrawn ones included', async () => {
+    const { owner, recordId } = await createOwnerFixture(server);
+    const row = { recordId, email: 'sofia@example.org', role: 'viewer', state: 'revoked' };
+    await server.database
+      .insert(members)
+      .values(Array(200).fill({ ...row, invitedAt: server.clock.now() }));
+
+    const response = await inviteMember(owner, recordId, 'sofia@example.org');
+
+    expect([response.statusCode, response.json().code]).toEqual([429, 'invitation_limit_reached']);
   });
 
   it('returns 429 for a resend within a minute', async () => {
@@ -138,7 +159,7 @@ describe('answering', () => {
 
     await invitee.post(`/invitations/${id}/accept`);
 
-    expect((await getSnapshot(owner, recordId)).members).toMatchObject([
+    expect((await fetchRecord(owner, recordId)).members).toMatchObject([
       { email: 'second.parent@example.org', state: 'active' },
     ]);
   });
@@ -198,7 +219,7 @@ describe('answering', () => {
 
     await invitee.post(`${invitationUrl}/decline`);
 
-    expect((await getSnapshot(owner, recordId)).members).toEqual([]);
+    expect((await fetchRecord(owner, recordId)).members).toEqual([]);
     expect(await listNotificationKinds(server, owner)).toEqual(['member_declined']);
   });
 
@@ -267,6 +288,6 @@ describe('the member limit', () => {
 
     await inviteViewers(owner, recordId, 11);
 
-    expect((await getSnapshot(owner, recordId)).members).toHaveLength(11);
+    expect((await fetchRecord(owner, recordId)).members).toHaveLength(11);
   });
 });

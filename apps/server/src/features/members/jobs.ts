@@ -3,10 +3,11 @@ import { CONFIRMATION_INTERVAL_DAYS } from '@kinrelay/shared/members/memberSchem
 import { and, isNull, lte, ne, not, or, type SQL } from 'drizzle-orm';
 import type { TransactionContext } from '../../database/runInTransaction';
 import type { Job } from '../../jobs/Job';
+import { isMemberReleased } from '../handoff/isMemberReleased';
 import { notifyMember, notifyOwner } from './circleEvents';
 import { createMemberJob } from './createMemberJob';
 import { describeMembershipEnd, endMembership } from './endMembership';
-import { isActiveSuccessor, isMemberReleased } from './memberConditions';
+import { isActiveSuccessor } from './memberConditions';
 import { updateMemberRow, type LockedMember } from './memberQueries';
 import { members } from './tables';
 

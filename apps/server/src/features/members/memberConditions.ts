@@ -1,5 +1,4 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { handoffRules } from '../handoff/tables';
 import { isMemberActive } from './isMemberActive';
 import { members } from './tables';
 
@@ -10,11 +9,4 @@ export function isMemberCurrent(now: Date | Placeholder): SQL {
 
 export function isActiveSuccessor(now: Date): SQL {
   return sql`(${members.role} = 'successor' AND ${isMemberActive(now)})`;
-}
-
-export function isMemberReleased(): SQL {
-  return sql`EXISTS (
-    SELECT FROM ${handoffRules}
-    WHERE ${handoffRules.memberId} = ${members.id} AND ${handoffRules.state} = 'released'
-  )`;
 }

@@ -36,6 +36,16 @@ export function RecordKeyNotice({ record }: RecordKeyNoticeProps): ReactNode {
   if (isOwner && keyVersion > 0 && !wrappedKey) {
     return <NewRecordKeyNotice record={record} />;
   }
+  if (record.permissions.isReleased && !wrappedKey) {
+    return (
+      <Notice
+        tone="info"
+        icon="key-outline"
+        title="You do not have the key to protected numbers"
+        message="Everything else is open to you. Cards and letters in the vault may show the numbers you need."
+      />
+    );
+  }
   if (ownMember && !ownMember.hasRecordKey) {
     return (
       <Notice

@@ -42,9 +42,8 @@ export function OwnerCircle({ record }: OwnerCircleProps): ReactNode {
             <RowCard>
               <ListRow
                 icon="hand-heart-outline"
-                tone="secondary"
                 title="Hand-off rules"
-                description="Choose when they get the whole record"
+                description="When they get the whole record"
                 onPress={() => navigation.navigate('Handoff', { recordId })}
               />
             </RowCard>
