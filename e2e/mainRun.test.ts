@@ -9,8 +9,8 @@ const SUCCESSOR = { email: 'sofia@example.org', displayName: 'Sofia Alvarez' };
 /** Starts on Home, and returns the id of the new record. */
 async function completeWizard(phone, successorEmail) {
   await phone.pressButton('New record');
-  await phone.getByRole('textbox', { name: 'Full name' }).fill('Daniel Alvarez');
-  await phone.pressButton('Start');
+  await phone.getByRole('textbox', { name: 'Their full name' }).fill('Daniel Alvarez');
+  await phone.pressButton('Create record');
   await fillWizardEssentials(phone);
   await sendInvitation(phone, successorEmail);
   await phone.pressButton('Finish');
