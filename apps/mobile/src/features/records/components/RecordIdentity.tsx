@@ -42,7 +42,7 @@ export function RecordIdentity({ record, trailing }: RecordIdentityProps): React
         )}
         <StatusPill {...getRecordStatus(record)} />
       </Stack>
-      {trailing}
+      {!isNarrowLayout && trailing}
     </Row>
   );
 }
