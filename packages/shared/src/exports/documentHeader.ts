@@ -37,13 +37,10 @@ export function buildDocumentHeader(
   today: string
 ): Omit<CareDocument, 'title' | 'sections'> {
   const { preferredName, weight, weighedOn } = source.forms.identity?.fields ?? {};
-  const weighingDate = weighedOn ? ` on ${formatDate(weighedOn)}` : ', date not given';
   const identityPhrases = [
-    buildPhrase(weight?.trim() && weight.trim() + weighingDate, {
-      label: 'Weight',
-      emphasis: 'strong',
-    }),
-    buildPhrase(preferredName, { label: 'Goes by', emphasis: 'strong' }),
+    buildPhrase(weight, { label: 'Weight', emphasis: 'strong' }),
+    buildPhrase(weighedOn && formatDate(weighedOn), { label: 'Weighed' }),
+    buildPhrase(preferredName, { label: 'Goes by' }),
   ];
   return {
     personName: source.name,

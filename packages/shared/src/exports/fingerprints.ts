@@ -13,6 +13,10 @@ const HASH_LENGTH = 16;
 export const fingerprintSchema = z.record(z.string(), z.string());
 export type Fingerprint = z.infer<typeof fingerprintSchema>;
 
+export interface DocumentContent extends RecordContent {
+  photoDocId: string | null;
+}
+
 /** The unit in which a change is reported: a form or one list item. */
 export interface DocumentPart {
   key: string;
@@ -37,7 +41,7 @@ function hashFields(fields: FieldValues): string {
 }
 
 /** Lists the answered parts of `content` that the document of `grant` shows. */
-export function listDocumentParts(content: RecordContent, grant: DocumentGrant): DocumentPart[] {
+export function listDocumentParts(content: DocumentContent, grant: DocumentGrant): DocumentPart[] {
   const { forms, lists } = selectGrantContent(content, grant);
   const itemParts = LIST_SCOPES.flatMap((scope) => {
     const items: ListItem[] = lists[scope]?.items ?? [];
@@ -57,7 +61,12 @@ export function listDocumentParts(content: RecordContent, grant: DocumentGrant):
     label: SCOPE_LABELS[scope],
     fields: forms[scope]?.fields ?? {},
   }));
-  return [...itemParts, ...noneKnownParts, ...formParts].filter(
+  const photoPart = {
+    key: 'photo',
+    label: 'Photo',
+    fields: { photoDocId: content.photoDocId ?? 'none' },
+  };
+  return [...itemParts, ...noneKnownParts, ...formParts, photoPart].filter(
     ({ fields }) => normalizeFields(fields).length > 0
   );
 }

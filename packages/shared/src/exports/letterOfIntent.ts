@@ -37,7 +37,7 @@ function isSectionShared(permissions: Permissions, scope: RecordScope): boolean 
   );
 }
 
-function buildOpeningSection(source: LetterSource): DocumentSection {
+function buildOpeningSection(source: LetterSource, today: string): DocumentSection {
   const { name, ownerName, forms, permissions } = source;
   const future = forms.future?.fields;
   const omittedLabels = RECORD_SCOPES.filter((scope) => !canReadScope(permissions, scope)).map(
@@ -47,7 +47,7 @@ function buildOpeningSection(source: LetterSource): DocumentSection {
     `This letter holds what our family knows about caring for ${name}: health, daily life, money and legal arrangements, and our hopes for the future.`,
     'This letter is not legally binding. It does not replace a will, a guardianship order or a trust, and it is not a medical order. Account numbers, member numbers and access codes are left out on purpose.',
     future?.isNotApplicable ? null : future?.successorMessage,
-    `— ${ownerName}`,
+    `— ${ownerName}, ${formatDate(today)}`,
     omittedLabels.length > 0
       ? `${NOT_SHARED_TEXT}, and left out of this copy: ${omittedLabels.join(', ')}.`
       : null,
@@ -117,7 +117,7 @@ export function buildLetterOfIntent(source: LetterSource, today: string): CareDo
     title: 'Letter of intent',
     disclaimer: 'Written by the family. Not legally binding.',
     sections: [
-      buildOpeningSection(source),
+      buildOpeningSection(source, today),
       ...sharedScopes.map((scope) => buildScopeSection(source, scope, today)),
       ...buildVaultSections(source),
     ],

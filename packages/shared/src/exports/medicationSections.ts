@@ -1,6 +1,7 @@
 import { formatDate } from '../common/dates';
 import { formatTimeZone, getItemTitle } from '../records/formatFields';
 import type { ScopeValues } from '../records/scopeFields';
+import { isStepOnDate, type TaperStep } from '../records/taperSteps';
 import type { DocumentBlock, DocumentSection, Phrase, SectionSource } from './documentModel';
 import { fillListBlocks } from './fieldBlocks';
 import {
@@ -13,7 +14,6 @@ import {
 
 type Medication = ScopeValues<'medications'>;
 type MedicationKind = NonNullable<Medication['kind']>;
-type TaperStep = NonNullable<Medication['taperSteps']>[number];
 
 const KIND_HEADINGS: [MedicationKind, string][] = [
   ['rescue', 'Rescue'],
@@ -34,10 +34,6 @@ export function listCurrentMedications(
 
 function buildStrongPhrase(label: string, text: string | null | undefined): Phrase {
   return buildPhrase(text, { emphasis: 'strong' }) ?? buildUnansweredPhrase(label);
-}
-
-function isStepOnDate({ startsOn, endsOn }: TaperStep, date: string): boolean {
-  return Boolean(startsOn && endsOn && startsOn <= date && date <= endsOn);
 }
 
 function buildTaperStepPhrase(step: TaperStep, today: string): Phrase {

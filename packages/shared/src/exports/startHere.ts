@@ -57,10 +57,8 @@ function buildTasksSection({
       .filter((task) => (task.timeframe ?? 'later') === timeframe)
       .map(({ description, contactName, contactPhone }) =>
         buildEntry(description?.trim() || 'Get in touch', [
-          [
-            buildPhrase(contactName),
-            buildPhrase(contactPhone, { calleeName: contactName || contactPhone || undefined }),
-          ],
+          [buildPhrase(contactName)],
+          [buildPhrase(contactPhone, { calleeName: contactName || contactPhone || undefined })],
         ])
       );
     return addSubheading(heading, entries);

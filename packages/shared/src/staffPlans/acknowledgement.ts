@@ -1,5 +1,9 @@
-import { listChangeLabels, listDocumentParts, type DocumentPart } from '../exports/fingerprints';
-import type { RecordContent } from '../records/recordContent';
+import {
+  listChangeLabels,
+  listDocumentParts,
+  type DocumentContent,
+  type DocumentPart,
+} from '../exports/fingerprints';
 import type { StaffPlan, StaffPlanAssignment, StaffPlanFields } from './staffPlanSchemas';
 
 export type AcknowledgementStatus =
@@ -8,7 +12,7 @@ export type AcknowledgementStatus =
   | { state: 'current'; acknowledgedAt: string };
 
 export function listStaffPlanParts(
-  content: RecordContent,
+  content: DocumentContent,
   { title, schedule, tasks, restrictions }: StaffPlanFields
 ): DocumentPart[] {
   return [
@@ -21,7 +25,7 @@ export function listStaffPlanParts(
 
 /** Compares what the worker acknowledged with what the plan shows now. */
 export function getAcknowledgementStatus(
-  content: RecordContent,
+  content: DocumentContent,
   plan: StaffPlan,
   { acknowledgement }: StaffPlanAssignment
 ): AcknowledgementStatus {

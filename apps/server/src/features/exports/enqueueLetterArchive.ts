@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { TransactionContext } from '../../database/runInTransaction';
-import { getRecordContent } from '../records/getRecordContent';
-import { getRecordHeader } from '../records/getRecordHeader';
+import { getPrintableRecord } from './getPrintableRecord';
 import { letterArchives } from './tables';
 
 /**
@@ -12,13 +11,12 @@ export async function enqueueLetterArchive(
   context: TransactionContext,
   recordId: string
 ): Promise<void> {
-  const header = await getRecordHeader(context, recordId);
-  const content = await getRecordContent(context, recordId);
+  const record = await getPrintableRecord(context, recordId);
   const id = randomUUID();
   await context.database.insert(letterArchives).values({
     id,
     recordId,
-    content: context.keyRing.encrypt(id, { ...header, ...content }),
+    content: context.keyRing.encrypt(id, record),
     createdAt: context.now,
   });
 }

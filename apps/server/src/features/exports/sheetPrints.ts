@@ -6,7 +6,7 @@ import {
 } from '@kinrelay/shared/exports/fingerprints';
 import { eq } from 'drizzle-orm';
 import type { QueryContext, TransactionContext } from '../../database/runInTransaction';
-import { getRecordContent } from '../records/getRecordContent';
+import { getPrintableRecord } from './getPrintableRecord';
 import type { RecordAccess } from '../records/resolveRecordAccess';
 import { sheetPrints } from './tables';
 
@@ -14,7 +14,7 @@ export async function createSheetFingerprint(
   context: QueryContext,
   recordId: string
 ): Promise<Fingerprint> {
-  const content = await getRecordContent(context, recordId);
+  const content = await getPrintableRecord(context, recordId);
   return createFingerprint(listDocumentParts(content, 'emergencySheet'));
 }
 

@@ -1,9 +1,8 @@
 import type { Fingerprint } from '@kinrelay/shared/exports/fingerprints';
-import type { RecordContent } from '@kinrelay/shared/records/recordContent';
 import { index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { encryptedColumn, timestampColumn } from '../../database/columns';
-import type { RecordHeader } from '../records/getRecordHeader';
 import { careRecords } from '../records/tables';
+import type { PrintableRecord } from './getPrintableRecord';
 
 /** The record as it stood at an ownership transfer. A row lasts until its letter is in the vault. */
 export const letterArchives = pgTable(
@@ -13,7 +12,7 @@ export const letterArchives = pgTable(
     recordId: uuid()
       .notNull()
       .references(() => careRecords.id, { onDelete: 'cascade' }),
-    content: encryptedColumn<RecordHeader & RecordContent>().notNull(),
+    content: encryptedColumn<PrintableRecord>().notNull(),
     createdAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.recordId)]

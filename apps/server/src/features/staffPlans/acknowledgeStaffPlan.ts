@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { runInTransaction, type TransactionContext } from '../../database/runInTransaction';
 import type { Dependencies } from '../../dependencies';
 import { ConflictError, ForbiddenError } from '../../http/errors';
-import { getRecordContent } from '../records/getRecordContent';
+import { getPrintableRecord } from '../exports/getPrintableRecord';
 import { markRecordChanged } from '../records/markRecordChanged';
 import type { RecordAccess } from '../records/resolveRecordAccess';
 import { auditStaffPlanEvent } from './auditStaffPlanEvent';
@@ -39,7 +39,10 @@ export async function acknowledgeStaffPlan(
     const revision = await markRecordChanged(context, access.recordId);
     const plan = await getStaffPlan(context, access, planId);
     const assignmentId = await getOwnAssignmentId(context, access, planId);
-    const parts = listStaffPlanParts(await getRecordContent(context, access.recordId), plan.fields);
+    const parts = listStaffPlanParts(
+      await getPrintableRecord(context, access.recordId),
+      plan.fields
+    );
     if (!isDeepStrictEqual(fingerprint, createFingerprint(parts))) {
       throw new ConflictError(
         'staff_plan_fingerprint_stale',

@@ -8,8 +8,7 @@ import { users } from '../auth/tables';
 import { isMemberActive } from '../members/isMemberActive';
 import { members } from '../members/tables';
 import { enqueueNotification } from '../notifications/enqueueNotification';
-import { getRecordContent } from '../records/getRecordContent';
-import { getRecordHeader } from '../records/getRecordHeader';
+import { getPrintableRecord } from '../exports/getPrintableRecord';
 import { careRecords } from '../records/tables';
 import { staffPlanAssignments, staffPlans } from './tables';
 
@@ -35,10 +34,8 @@ async function compareAcknowledgement(
   if (!acknowledgement) {
     return;
   }
-  const parts = listStaffPlanParts(
-    await getRecordContent(context, recordId),
-    keyRing.decrypt(plan)
-  );
+  const record = await getPrintableRecord(context, recordId);
+  const parts = listStaffPlanParts(record, keyRing.decrypt(plan));
   if (listChangeLabels(parts, acknowledgement.fingerprint).length === 0) {
     return;
   }
@@ -47,13 +44,12 @@ async function compareAcknowledgement(
     .update(staffPlanAssignments)
     .set({ checkedRevision: null })
     .where(eq(staffPlanAssignments.id, id));
-  const { name } = await getRecordHeader(context, recordId);
   await enqueueNotification(context, {
     recipient: { userId },
     recordId,
     category: 'change',
     kind: 'staff_plan_changed',
-    title: `${name}’s staff plan has changed`,
+    title: `${record.name}’s staff plan has changed`,
     paragraphs: ['Read what changed before your next shift, and confirm that you have.'],
     linkPath: `records/${recordId}/staff-plans/${plan.id}`,
   });

@@ -1,5 +1,5 @@
 import type { DocumentBlock, Phrase } from '@kinrelay/shared/exports/documentModel';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CallButton } from '@/components/ui/CallButton';
@@ -39,21 +39,47 @@ function Fact({ phrase: { label, ...phrase } }: { phrase: Phrase }): ReactNode {
   );
 }
 
-function Entry({ title, phrases }: { title: string; phrases: Phrase[] }): ReactNode {
-  const entryPhone = phrases.find((phrase) => phrase.calleeName && !phrase.label);
+/** Starts a new line at each label and after a phone number, since a screen is narrower than paper. */
+function splitLine(phrases: Phrase[]): Phrase[][] {
+  const lines: Phrase[][] = [];
+  for (const [index, phrase] of phrases.entries()) {
+    const currentLine = lines.at(-1);
+    if (currentLine && !phrase.label && !phrases[index - 1]?.calleeName) {
+      currentLine.push(phrase);
+    } else {
+      lines.push([phrase]);
+    }
+  }
+  return lines;
+}
+
+function EntryLine({ phrases }: { phrases: Phrase[] }): ReactNode {
+  const taperStep = phrases.find((phrase) => phrase.isToday !== undefined);
+  if (taperStep) {
+    return <Fact phrase={taperStep} />;
+  }
   return (
-    <CallRow phrase={entryPhone}>
+    <CallRow phrase={phrases.find((phrase) => phrase.label)}>
+      <AppText selectable>
+        {phrases.map((phrase, index) => (
+          <Fragment key={index}>
+            {index > 0 && ' · '}
+            <PhraseText phrase={phrase} />
+          </Fragment>
+        ))}
+      </AppText>
+    </CallRow>
+  );
+}
+
+function Entry({ title, lines }: { title: string; lines: Phrase[][] }): ReactNode {
+  return (
+    <CallRow phrase={lines.flat().find((phrase) => phrase.calleeName && !phrase.label)}>
       <Stack gap="xxs">
-        <AppText variant="barTitle">{title}</AppText>
-        {phrases.map((phrase, index) =>
-          phrase.isToday === undefined ? (
-            <CallRow key={index} phrase={phrase === entryPhone ? undefined : phrase}>
-              <PhraseText phrase={phrase} />
-            </CallRow>
-          ) : (
-            <Fact key={index} phrase={phrase} />
-          )
-        )}
+        <AppText variant="cardTitle">{title}</AppText>
+        {lines.flatMap(splitLine).map((phrases, index) => (
+          <EntryLine key={index} phrases={phrases} />
+        ))}
       </Stack>
     </CallRow>
   );
@@ -90,7 +116,7 @@ export function DocumentBlockView({ block }: { block: DocumentBlock }): ReactNod
     case 'steps':
       return <Steps label={block.label} steps={block.steps} />;
     case 'entry':
-      return <Entry title={block.title} phrases={block.lines.flat()} />;
+      return <Entry title={block.title} lines={block.lines} />;
   }
 }
 

@@ -1,4 +1,4 @@
-import type { DocumentSection } from '@kinrelay/shared/exports/documentModel';
+import type { DocumentBlock, DocumentSection } from '@kinrelay/shared/exports/documentModel';
 import { Fragment, useState, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +19,13 @@ const SECTION_ICONS: Record<DocumentSection['key'], IconName> = {
   deadlines: 'calendar-clock-outline',
   documents: 'folder-outline',
 };
+
+function needsDivider(previousBlock: DocumentBlock | undefined, block: DocumentBlock): boolean {
+  if (!previousBlock || previousBlock.type === 'subheading') {
+    return false;
+  }
+  return previousBlock.type !== 'paragraph' || block.type !== 'paragraph';
+}
 
 interface DocumentSectionCardProps {
   section: DocumentSection;
@@ -63,7 +70,7 @@ export function DocumentSectionCard({
       {isExpanded &&
         blocks.map((block, index) => (
           <Fragment key={index}>
-            {index > 0 && blocks[index - 1]?.type !== 'subheading' && <Divider bold />}
+            {needsDivider(blocks[index - 1], block) && <Divider bold />}
             <DocumentBlockView block={block} />
           </Fragment>
         ))}

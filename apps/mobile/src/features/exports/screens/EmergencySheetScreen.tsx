@@ -5,10 +5,9 @@ import {
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
-import { DocumentFrame } from '../components/DocumentFrame';
-import { DocumentSectionCard } from '../components/DocumentSectionCard';
+import { DocumentHeaderCard } from '../components/DocumentHeaderCard';
+import { DocumentScreen } from '../components/DocumentScreen';
 import { NotSharedScreen } from '../components/NotSharedScreen';
 import { SharePdfButton } from '../components/SharePdfButton';
 import { refreshLastSheetPrint } from '../hooks/useLastSheetPrint';
@@ -23,8 +22,16 @@ function EmergencySheet({ record }: { record: RecordSnapshot }): ReactNode {
   }
   const sheet = buildEmergencySheet(record, today);
   return (
-    <Screen
+    <DocumentScreen
       title={SCREEN_TITLE}
+      recordId={record.id}
+      sections={sheet.sections}
+      shortcutLabels={{
+        protocols: 'Rescue plan',
+        medications: 'Medications',
+        contacts: 'Contacts',
+      }}
+      footnote={sheet.disclaimer}
       footer={
         <SharePdfButton
           record={record}
@@ -34,12 +41,8 @@ function EmergencySheet({ record }: { record: RecordSnapshot }): ReactNode {
         />
       }
     >
-      <DocumentFrame record={record} document={sheet}>
-        {sheet.sections.map((section) => (
-          <DocumentSectionCard key={section.key} section={section} />
-        ))}
-      </DocumentFrame>
-    </Screen>
+      <DocumentHeaderCard record={record} document={sheet} />
+    </DocumentScreen>
   );
 }
 

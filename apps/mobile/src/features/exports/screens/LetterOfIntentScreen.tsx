@@ -2,10 +2,9 @@ import { buildLetterOfIntent, canReadLetter } from '@kinrelay/shared/exports/let
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
-import { DocumentFrame } from '../components/DocumentFrame';
-import { DocumentSectionCard } from '../components/DocumentSectionCard';
+import { DocumentHeaderCard } from '../components/DocumentHeaderCard';
+import { DocumentScreen } from '../components/DocumentScreen';
 import { NotSharedScreen } from '../components/NotSharedScreen';
 import { SharePdfButton } from '../components/SharePdfButton';
 import { useToday } from '../hooks/useToday';
@@ -19,20 +18,16 @@ function LetterOfIntent({ record }: { record: RecordSnapshot }): ReactNode {
   }
   const letter = buildLetterOfIntent(record, today);
   return (
-    <Screen
+    <DocumentScreen
       title={SCREEN_TITLE}
+      recordId={record.id}
+      sections={letter.sections}
+      isSectionCollapsible={(section) => section.key !== 'message'}
+      footnote={letter.disclaimer}
       footer={<SharePdfButton record={record} title={SCREEN_TITLE} documentPath="letter" />}
     >
-      <DocumentFrame record={record} document={letter}>
-        {letter.sections.map((section) => (
-          <DocumentSectionCard
-            key={section.key}
-            section={section}
-            isCollapsible={section.key !== 'message'}
-          />
-        ))}
-      </DocumentFrame>
-    </Screen>
+      <DocumentHeaderCard record={record} document={letter} />
+    </DocumentScreen>
   );
 }
 

@@ -6,14 +6,10 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { Stack } from '@/components/ui/Stack';
 import { EmergencySheetButton } from '@/features/records/components/EmergencySheetButton';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
-import { LastSyncedText } from '@/features/sync/components/LastSyncedText';
 import { useAppTheme } from '@/theme/useAppTheme';
-import { DocumentSectionCard } from '../components/DocumentSectionCard';
+import { DocumentScreen } from '../components/DocumentScreen';
 import { NotSharedScreen } from '../components/NotSharedScreen';
 import { useToday } from '../hooks/useToday';
 
@@ -28,8 +24,17 @@ function StartHere({ record }: { record: RecordSnapshot }): ReactNode {
   }
   const { message, sections } = buildStartHereGuide(record, today);
   return (
-    <Screen
+    <DocumentScreen
       title={SCREEN_TITLE}
+      recordId={record.id}
+      sections={sections}
+      shortcutLabels={{
+        medications: 'Medications',
+        protocols: 'Rescue',
+        contacts: 'Calls',
+        tasks: 'Tasks',
+      }}
+      footnote="Being a successor in Kinrelay gives you no legal authority. It does not make you a guardian or a trustee."
       footer={
         <Button
           label="Open the whole record"
@@ -37,27 +42,16 @@ function StartHere({ record }: { record: RecordSnapshot }): ReactNode {
         />
       }
     >
-      <Stack>
-        <Card style={{ backgroundColor: colors.hero }}>
-          <AppText variant="dialogTitle" color="onHero" isHeading>
-            {message ? `From ${record.ownerName}` : `Caring for ${record.name}`}
-          </AppText>
-          <AppText color="onHero" selectable>
-            {message ?? 'This page has what matters today. The rest of the record can wait.'}
-          </AppText>
-        </Card>
-        <EmergencySheetButton record={record} />
-        {sections.map((section) => (
-          <DocumentSectionCard key={section.key} section={section} />
-        ))}
-      </Stack>
-      <Notice
-        tone="neutral"
-        icon="scale-balance"
-        message="Being a successor in Kinrelay gives you no legal authority. That comes only from a court or from signed legal papers."
-      />
-      <LastSyncedText recordId={record.id} />
-    </Screen>
+      <Card style={{ backgroundColor: colors.hero }}>
+        <AppText variant="dialogTitle" color="onHero" isHeading>
+          {message ? `From ${record.ownerName}` : `Caring for ${record.name}`}
+        </AppText>
+        <AppText color="onHero" selectable>
+          {message ?? 'This page has what matters today. The rest of the record can wait.'}
+        </AppText>
+      </Card>
+      <EmergencySheetButton record={record} />
+    </DocumentScreen>
   );
 }
 

@@ -51,7 +51,6 @@ function MemberCard({ record, plan, member }: StaffPlanProps & { member: Member 
         accessibilityLabel={`${label}, ${name}`}
         variant="tonal"
         tone={isAssigned ? 'neutral' : 'primary'}
-        isCompact
         isLoading={isPending}
         onPress={mutate}
       />

@@ -6,9 +6,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { DocumentFrame } from '@/features/exports/components/DocumentFrame';
-import { DocumentSectionCard } from '@/features/exports/components/DocumentSectionCard';
+import { DocumentHeaderCard } from '@/features/exports/components/DocumentHeaderCard';
+import { DocumentScreen } from '@/features/exports/components/DocumentScreen';
 import { SharePdfButton } from '@/features/exports/components/SharePdfButton';
 import { useToday } from '@/features/exports/hooks/useToday';
 import type { StaffPlanKey } from '@/services/api/endpoints/staffPlans';
@@ -35,8 +34,18 @@ function StaffPlanView({ record, plan }: StaffPlanProps): ReactNode {
   );
 
   return (
-    <Screen
+    <DocumentScreen
       title={plan.fields.title}
+      recordId={record.id}
+      sections={document.sections}
+      shortcutLabels={{
+        protocols: 'Rescue',
+        tasks: 'Tasks',
+        contacts: 'Calls',
+        medications: 'Medications',
+      }}
+      footnote={document.disclaimer}
+      endAction={needsAcknowledgement && shareButton}
       headerAction={
         isOwner && <Button label="Edit" variant="text" isCompact onPress={handleEdit} />
       }
@@ -58,13 +67,8 @@ function StaffPlanView({ record, plan }: StaffPlanProps): ReactNode {
           Preview: everything this plan shows staff
         </AppText>
       )}
-      <DocumentFrame record={record} document={document}>
-        {document.sections.map((section) => (
-          <DocumentSectionCard key={section.key} section={section} />
-        ))}
-      </DocumentFrame>
-      {needsAcknowledgement && shareButton}
-    </Screen>
+      <DocumentHeaderCard record={record} document={document} />
+    </DocumentScreen>
   );
 }
 

@@ -35,3 +35,11 @@ export function setNoteDraft(planId: string, draft: AddShiftNoteRequest | undefi
     noteDraftByPlanId: { ...state.noteDraftByPlanId, [planId]: draft },
   }));
 }
+
+export function useStaffPlanDraftCount(): number {
+  return useStaffPlanDraftStore(
+    ({ planDraftByPlanId, noteDraftByPlanId }) =>
+      [...Object.values(planDraftByPlanId), ...Object.values(noteDraftByPlanId)].filter(Boolean)
+        .length
+  );
+}
