@@ -5,6 +5,7 @@ import {
   createSessionFixture,
   createUserFixture,
 } from '../apps/server/test/fixtures';
+import { addItemFixture } from '../apps/server/test/recordFixtures';
 import { users } from '../apps/server/src/features/auth/tables';
 import {
   confirmRecoveryKey,
@@ -100,6 +101,26 @@ test('the recovery key from sign-up restores the private key on a new phone', as
   expect(await readCredential(newPhone, 'privateKey')).toBe(
     await readCredential(oldPhone, 'privateKey')
   );
+});
+
+test('a phone with no private key shows medications and offers recovery', async ({
+  server,
+  openPhone,
+}) => {
+  const account = await createAccount(server);
+  const recordId = await createRecordFixture(account);
+  await addItemFixture(account, recordId, 'medications', {
+    name: 'Lamotrigine',
+    kind: 'scheduled',
+    dose: '100 mg',
+  });
+
+  const phone = await openPhone({ token: account.token });
+
+  await expect(phone.getByRole('button', { name: 'Restore my key' })).toBeVisible();
+  await phone.openPath(`records/${recordId}/parts/medications`);
+  await expect(phone.getVisibleText('Lamotrigine')).toBeVisible();
+  expect(await readCredential(phone, 'privateKey')).toBeNull();
 });
 
 test('a link opened while signed out opens after sign-in', async ({ server, openPhone }) => {
