@@ -1,18 +1,7 @@
 import type { EditResponse } from '@kinrelay/shared/sync/editRequest';
-import { sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
 import { runInTransaction, type TransactionContext } from '../../database/runInTransaction';
 import type { Dependencies } from '../../dependencies';
-import { markRecordChanged } from '../records/markRecordChanged';
-import { idempotencyKeys } from './tables';
-
-const getKeyInsert = definePreparedQuery((database) =>
-  database
-    .insert(idempotencyKeys)
-    .values({ recordId: sql.placeholder('recordId'), key: sql.placeholder('idempotencyKey') })
-    .onConflictDoNothing()
-    .prepare('insert_idempotency_key')
-);
+import { markRecordChangedWithKey } from '../records/markRecordChanged';
 
 /**
  * Runs a queued edit under the record's lock, unless `idempotencyKey` has already committed.
@@ -24,9 +13,12 @@ export function runEditOnce(
   applyEdit: (context: TransactionContext) => Promise<void>
 ): Promise<EditResponse> {
   return runInTransaction(dependencies, async (context) => {
-    const revision = await markRecordChanged(context, recordId);
-    const { rowCount } = await getKeyInsert(context.database).execute({ recordId, idempotencyKey });
-    if (rowCount === 1) {
+    const { revision, isNewKey } = await markRecordChangedWithKey(
+      context,
+      recordId,
+      idempotencyKey
+    );
+    if (isNewKey) {
       await applyEdit(context);
     }
     return { revision };
