@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@kinrelay/shared/common/dates';
 import { expect } from '@playwright/test';
-import { createAccount, signIn, signUp } from './support/accounts';
+import { signIn, signUp } from './support/accounts';
+import { acceptInvitation, sendInvitation, waitForKeyDelivery } from './support/circle';
 import { test } from './support/test';
 import { fillWizardEssentials, MEDICAID_NUMBER } from './support/wizard';
 

@@ -31,6 +31,7 @@ import { registerHealthRoutes } from './http/healthRoutes';
 import type { Router } from './http/Router';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
+const IDLE_CONNECTION_TIMEOUT_MS = 120_000;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
 
 const ROUTE_REGISTRARS: ((router: Router, dependencies: Dependencies) => void | Promise<void>)[] = [
@@ -58,6 +59,8 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies,
+    // Frees the socket and the partial file of an upload whose phone lost its signal.
+    connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BODY_BYTES,
     // A generated HEAD route would run a download handler, and audit it, without sending the file.
     exposeHeadRoutes: false,
