@@ -1,5 +1,6 @@
 import { CodedError } from '@kinrelay/shared/common/CodedError';
 import { waitFor, screen } from '@testing-library/react-native';
+import { setNoteDraft } from '@/features/staffPlans/store/useStaffPlanDraftStore';
 import { useEditQueueStore } from '@/store/useEditQueueStore';
 import { refreshUser, restoreSession, useSessionStore } from '@/store/useSessionStore';
 import { useUploadQueueStore } from '@/store/useUploadQueueStore';
@@ -73,13 +74,16 @@ describe('signing out', () => {
     useEditQueueStore.setState({ entries: [UNSENT_ENTRY, UNSENT_ENTRY] });
   });
 
-  it('warns about queued edits and uploads first', async () => {
+  it('warns about queued edits, drafts and uploads first', async () => {
+    setNoteDraft('plan-1', { text: 'Ate well' });
     useUploadQueueStore.setState({ uploads: [{ status: { state: 'waiting' } }] });
     renderScreen(<SignOutButton />);
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText(/This phone has 2 changes and 1 upload/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/This phone has 2 changes and 1 draft and 1 upload/)
+    ).toBeOnTheScreen();
   });
 
   it('discards queued edits once confirmed', async () => {
