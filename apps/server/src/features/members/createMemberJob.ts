@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-import { runInTransaction, type TransactionContext } from '../../database/runInTransaction';
+import type { TransactionContext } from '../../database/runInTransaction';
 import type { Job } from '../../jobs/Job';
+import { processEachRow } from '../../jobs/processEachRow';
 import { findMembers, lockMatchingMember, type LockedMember } from './memberQueries';
 import { members } from './tables';
 
@@ -22,19 +23,13 @@ export function createMemberJob({
     intervalMs,
     async run(dependencies) {
       const dueMembers = await findMembers(dependencies, isDue(dependencies.clock.now()));
-      for (const { id, recordId } of dueMembers) {
-        try {
-          await runInTransaction(dependencies, async (context) => {
-            const condition = and(eq(members.id, id), isDue(context.now));
-            const member = await lockMatchingMember(context, recordId, condition);
-            if (member) {
-              await processMember(context, member);
-            }
-          });
-        } catch (error) {
-          dependencies.logger.error({ err: error, job: name, memberId: id }, 'Job row failed');
+      await processEachRow(dependencies, dueMembers, async (context, { id, recordId }) => {
+        const condition = and(eq(members.id, id), isDue(context.now));
+        const member = await lockMatchingMember(context, recordId, condition);
+        if (member) {
+          await processMember(context, member);
         }
-      }
+      });
     },
   };
 }

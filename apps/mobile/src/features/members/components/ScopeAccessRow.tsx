@@ -1,13 +1,16 @@
 import type { ScopeAccess } from '@kinrelay/shared/members/scopeAccess';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { Stack } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+/** With less room for the label, as at large text sizes, the edit toggle wraps below it. */
+const MIN_LABEL_WIDTH_EM = 10;
 
 interface ScopeAccessRowProps {
   label: string;
@@ -22,16 +25,19 @@ export function ScopeAccessRow({
   canGrantWrite,
   onChange,
 }: ScopeAccessRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const { typography } = useAppTheme();
+  const minLabelWidth = MIN_LABEL_WIDTH_EM * typography.body.fontSize * fontScale;
   const canWrite = access === 'write';
   return (
-    <Row gap="xs">
-      <Stack isFlexible>
+    <Row gap="xxs" isWrapping>
+      <View style={[styles.scope, { flexBasis: minLabelWidth }]}>
         <CheckboxRow
           label={label}
           isChecked={access !== 'none'}
           onChange={(isChecked) => onChange(isChecked ? 'read' : 'none')}
         />
-      </Stack>
+      </View>
       {canGrantWrite && access !== 'none' && (
         <Touchable
           role="checkbox"
@@ -54,5 +60,6 @@ export function ScopeAccessRow({
 }
 
 const styles = StyleSheet.create({
-  editToggle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  scope: { flexGrow: 1, flexShrink: 1 },
+  editToggle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs, marginStart: 'auto' },
 });
