@@ -1,9 +1,10 @@
 import { DAY_MS } from '../common/dates';
 import type { HandoffRule } from '../handoff/handoffSchemas';
-import { getMemberName, isConfirmationDue } from '../members/memberStatus';
+import { getMemberName } from '../members/memberStatus';
 import type { RecordSnapshot } from './recordSchemas';
 
 export const REVIEW_INTERVAL_DAYS = 180;
+const MAX_CONFIRMATION_AGE_DAYS = 365;
 
 export interface RecordWarning {
   kind:
@@ -25,7 +26,8 @@ function canReleaseWithoutOwner({ state, trigger, isDeniedByDefault }: HandoffRu
 
 /** Returns what stands beside the badge without changing it. `record` is the owner's snapshot. */
 export function getRecordWarnings(record: RecordSnapshot, now: Date): RecordWarning[] {
-  const reviewAgeMs = now.getTime() - Date.parse(record.reviewedAt ?? record.createdAt);
+  const getAgeDays = (timestamp: string): number =>
+    (now.getTime() - Date.parse(timestamp)) / DAY_MS;
   const successors = record.members.filter(
     ({ role, state }) => role === 'successor' && state === 'active'
   );
@@ -52,7 +54,7 @@ export function getRecordWarnings(record: RecordSnapshot, now: Date): RecordWarn
         message: 'Without it they cannot read member or account numbers.',
       });
     }
-    if (isConfirmationDue(successor, now)) {
+    if (successor.confirmedAt && getAgeDays(successor.confirmedAt) >= MAX_CONFIRMATION_AGE_DAYS) {
       warnings.push({
         kind: 'successorUnconfirmed',
         title: `${name} has not confirmed in a year`,
@@ -67,7 +69,7 @@ export function getRecordWarnings(record: RecordSnapshot, now: Date): RecordWarn
       message: 'Add a seizure or rescue plan, or say there is none.',
     });
   }
-  if (reviewAgeMs >= REVIEW_INTERVAL_DAYS * DAY_MS) {
+  if (getAgeDays(record.reviewedAt ?? record.createdAt) >= REVIEW_INTERVAL_DAYS) {
     warnings.push({
       kind: 'reviewOverdue',
       title: 'Not reviewed in six months',
