@@ -172,8 +172,8 @@ export function buildBackupCaregiverEntries({ forms }: SectionSource): DocumentB
       return buildEntry(title, [
         [
           buildPhrase(phone, { emphasis: 'strong', calleeName: title }),
-          buildPhrase(availability),
           isAnswered(isRescueTrained) ? { text: training } : null,
+          buildPhrase(availability),
         ],
       ]);
     });

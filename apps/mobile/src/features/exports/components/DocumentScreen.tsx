@@ -43,7 +43,7 @@ export function DocumentScreen({
       );
     }
   };
-  const shortcuts = sections.flatMap(({ key, isUrgent }) => {
+  const shortcuts = sections.flatMap(({ key }) => {
     const label = shortcutLabels?.[key];
     return label ? (
       <Button
@@ -51,7 +51,7 @@ export function DocumentScreen({
         label={label}
         accessibilityLabel={`Go to ${label}`}
         variant="tonal"
-        tone={isUrgent ? 'error' : 'neutral'}
+        tone="neutral"
         isCompact
         onPress={() => scrollToSection(key)}
       />

@@ -35,7 +35,7 @@ function StaffPlanView({ record, plan }: StaffPlanProps): ReactNode {
 
   return (
     <DocumentScreen
-      title={plan.fields.title}
+      title={SCREEN_TITLE}
       recordId={record.id}
       sections={document.sections}
       shortcutLabels={{
@@ -53,6 +53,9 @@ function StaffPlanView({ record, plan }: StaffPlanProps): ReactNode {
         needsAcknowledgement ? <AcknowledgeButton record={record} plan={plan} /> : shareButton
       }
     >
+      <AppText variant="pageTitle" isHeading>
+        {plan.fields.title}
+      </AppText>
       {status && <AcknowledgementNotice status={status} />}
       {isOwner && hasDraft && (
         <Notice

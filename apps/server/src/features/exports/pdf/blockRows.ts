@@ -6,7 +6,7 @@ import type { TextSpan } from './wrapText';
 
 const VALUE_LEFT = 172;
 const STEP_NUMBER_WIDTH = 18;
-const ROW_PADDING = 1.6;
+const ROW_PADDING = 1.5;
 
 export function buildFullWidthCell(tag: Cell['tag'], spans: TextSpan[]): Cell {
   return { tag, spans, left: CELL_INSET, width: CONTENT_WIDTH - 2 * CELL_INSET };
