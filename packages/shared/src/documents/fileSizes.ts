@@ -6,11 +6,12 @@ const UNITS = [
   { symbol: 'KB', unitBytes: 1024 },
 ];
 
-/** Rounds down to one decimal, so that remaining space is never overstated. */
+/** Rounds down, so that remaining space is never overstated. */
 export function formatFileSize(sizeBytes: number): string {
   const unit = UNITS.find(({ unitBytes }) => sizeBytes >= unitBytes);
   if (!unit) {
     return sizeBytes === 1 ? '1 byte' : `${sizeBytes} bytes`;
   }
-  return `${Math.floor((sizeBytes * 10) / unit.unitBytes) / 10} ${unit.symbol}`;
+  const unitCount = sizeBytes / unit.unitBytes;
+  return `${unitCount < 100 ? Math.floor(unitCount * 10) / 10 : Math.floor(unitCount)} ${unit.symbol}`;
 }

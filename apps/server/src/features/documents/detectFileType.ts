@@ -4,6 +4,8 @@ import { BadRequestError } from '../../http/errors';
 const ZIP_MIME = 'application/zip';
 const COMPOUND_FILE_MIME = 'application/x-cfb';
 const UTF16_BYTE_ORDER_MARKS = ['fffe', 'feff'];
+/** Text may hold a stray control byte. Compressed data has about 10%. */
+const MAX_CONTROL_BYTE_RATIO = 0.05;
 
 interface AcceptedType {
   mime: string;
@@ -37,7 +39,12 @@ const BINARY_TYPES: AcceptedType[] = [
 ];
 
 function isText(sample: Buffer): boolean {
-  return !sample.includes(0) || UTF16_BYTE_ORDER_MARKS.includes(sample.toString('hex', 0, 2));
+  // Bytes 9 to 13 are tabs and line breaks.
+  const controlBytes = sample.filter((byte) => byte < 9 || (byte > 13 && byte < 32));
+  return (
+    controlBytes.length < sample.length * MAX_CONTROL_BYTE_RATIO ||
+    UTF16_BYTE_ORDER_MARKS.includes(sample.toString('hex', 0, 2))
+  );
 }
 
 async function findAcceptedType(sample: Buffer, extension: string): Promise<AcceptedType | null> {

@@ -20,6 +20,7 @@ import {
   createUserFixture,
   setSubscriptionFixture,
 } from '../../../test/fixtures';
+import { members } from '../members/tables';
 import { getUsedStorageBytes } from './getUsedStorageBytes';
 import { storeGeneratedDocument } from './storeGeneratedDocument';
 import { documents } from './tables';
@@ -36,15 +37,27 @@ function postUpload(client, recordId, overrides) {
 }
 
 /** Opens a real connection, and returns it with the body that the test is to send. */
-async function openUploadRequest(owner, recordId, overrides) {
+async function openUploadRequest(user, recordId, overrides) {
   const encodedForm = new Response(buildUploadForm(recordId, overrides));
   const body = Buffer.from(await encodedForm.arrayBuffer());
   const headers = {
-    authorization: `Bearer ${owner.token}`,
+    authorization: `Bearer ${user.token}`,
     'content-type': encodedForm.headers.get('content-type'),
     'content-length': body.length,
   };
   return { body, uploadRequest: request(`${serverUrl}/documents`, { method: 'POST', headers }) };
+}
+
+/** Resolves once the server has started to store the file. */
+async function sendHalfOfUpload(user, recordId) {
+  const initialFileKeys = await listStoredFileKeys(server);
+  const overrides = { content: buildPdfOfSize(1_000_000), sectionKey: 'diet' };
+  const { body, uploadRequest } = await openUploadRequest(user, recordId, overrides);
+  uploadRequest.write(body.subarray(0, 500_000));
+  await expect
+    .poll(() => listStoredFileKeys(server), { timeout: 20_000 })
+    .not.toEqual(initialFileKeys);
+  return { uploadRequest, remainingBody: body.subarray(500_000) };
 }
 
 /** Leaves `remainingBytes` of the Family plan's 10 GB. */
@@ -82,6 +95,7 @@ describe('type detection', async () => {
     ['budget.xls', 'application/vnd.ms-excel', 'budget.xls', COMPOUND_FILE],
     ['weight.txt', 'text/plain', 'weight.txt', 'BMI 21 in March'],
     ['utf16.txt', 'text/plain', 'utf16.txt', Buffer.from('\ufeffNotes', 'utf16le')],
+    ['stray.txt', 'text/plain', 'stray.txt', 'Give one tablet\0 with breakfast'],
     ['page.html', 'text/plain', 'page.html.txt', '<html></html>'],
   ])('stores %s as %s named %s', async (fileName, mime, expectedFileName, content) => {
     const { owner, recordId } = await createOwnerFixture(server);
@@ -157,12 +171,7 @@ describe('bad input', () => {
   it('keeps no file and uses no quota when the upload is cut off halfway', async () => {
     const { owner, recordId } = await createOwnerFixture(server);
     const initialFileKeys = await listStoredFileKeys(server);
-    const content = buildPdfOfSize(1_000_000);
-    const { body, uploadRequest } = await openUploadRequest(owner, recordId, { content });
-    uploadRequest.write(body.subarray(0, 500_000));
-    await expect
-      .poll(() => listStoredFileKeys(server), { timeout: 20_000 })
-      .not.toEqual(initialFileKeys);
+    const { uploadRequest } = await sendHalfOfUpload(owner, recordId);
 
     await once(uploadRequest.destroy(), 'error');
 
@@ -222,6 +231,23 @@ describe('access', () => {
     const response = await postUpload(await createUserFixture(server), recordId);
 
     expect(response.statusCode).toBe(404);
+  });
+
+  it('returns 404 when the uploader is revoked during the transfer', async () => {
+    const { recordId } = await createOwnerFixture(server);
+    const contributor = await createMemberFixture(server, recordId, {
+      role: 'contributor',
+      grants: ['diet:write'],
+    });
+    const { uploadRequest, remainingBody } = await sendHalfOfUpload(contributor, recordId);
+    await server.database
+      .update(members)
+      .set({ state: 'revoked' })
+      .where(eq(members.id, contributor.memberId));
+
+    const [response] = await once(uploadRequest.end(remainingBody), 'response');
+
+    expect(response.resume().statusCode).toBe(404);
   });
 
   it('returns 402 on a lapsed plan', async () => {

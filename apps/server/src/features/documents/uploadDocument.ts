@@ -75,8 +75,13 @@ export async function uploadDocument(
     throw new BadRequestError('photo_unreadable', `mime "${fileType.mime}" is not an image type`);
   }
 
-  return withStoredFile(dependencies, content, (file) =>
-    runInTransaction(dependencies, async (context) => {
+  return withStoredFile(dependencies, content, async (file) => {
+    // The transfer can take minutes, during which the caller may have been revoked.
+    assertCanWriteDocument(
+      await resolveRecordAccess(dependencies, caller, access.recordId),
+      metadata
+    );
+    return runInTransaction(dependencies, async (context) => {
       const { limits } = await lockSubscription(context, access.ownerId);
       const revision = await markRecordChanged(context, access.recordId);
       if (await isReplayedUpload(context.database, metadata)) {
@@ -94,6 +99,6 @@ export async function uploadDocument(
         uploader: caller,
       });
       return { revision };
-    })
-  );
+    });
+  });
 }

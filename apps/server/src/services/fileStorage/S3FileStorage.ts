@@ -1,6 +1,13 @@
+import { open, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { Readable } from 'node:stream';
-import { DeleteObjectCommand, GetObjectCommand, S3Client } from '@aws-sdk/client-s3';
-import { Upload } from '@aws-sdk/lib-storage';
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import type { FileStorage } from './FileStorage';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -35,13 +42,29 @@ export class S3FileStorage implements FileStorage {
     });
   }
 
+  /**
+   * Spools `source` to disk to learn its length. A multipart upload would hold about 20 MB of
+   * memory per request, and a crash would leave its parts in the bucket.
+   */
   async writeFile(fileKey: string, source: Readable): Promise<void> {
-    await new Upload({
-      client: this.client,
-      params: { Bucket: this.bucket, Key: fileKey, Body: source },
-      // Each queued part holds 5 MB in memory.
-      queueSize: 1,
-    }).done();
+    const spoolPath = join(tmpdir(), `kinrelay-${fileKey}`);
+    const spoolFile = await open(spoolPath, 'wx+', 0o600);
+    try {
+      // An unlinked file is freed when its handle closes, even by a crash.
+      await rm(spoolPath);
+      await writeFile(spoolFile, source);
+      const { size } = await spoolFile.stat();
+      await this.client.send(
+        new PutObjectCommand({
+          Bucket: this.bucket,
+          Key: fileKey,
+          Body: spoolFile.createReadStream({ start: 0 }),
+          ContentLength: size,
+        })
+      );
+    } finally {
+      await spoolFile.close();
+    }
   }
 
   async readFile(fileKey: string): Promise<Readable> {

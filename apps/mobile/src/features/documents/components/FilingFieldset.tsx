@@ -8,7 +8,7 @@ import {
   DOCUMENT_CATEGORY_LABELS,
 } from '@kinrelay/shared/documents/documentSchemas';
 import type { Permissions } from '@kinrelay/shared/members/permissions';
-import { SCOPE_LABELS, type RecordScope } from '@kinrelay/shared/records/scopes';
+import type { RecordScope } from '@kinrelay/shared/records/scopes';
 import { useState, type ReactNode } from 'react';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Dialog } from '@/components/ui/Dialog';
@@ -16,16 +16,13 @@ import { PickerField } from '@/components/ui/PickerField';
 import { DateField } from '@/features/records/components/DateField';
 import type { FieldErrors } from '../getFieldErrors';
 import type { FilingFields } from '../store/useDocumentDraftStore';
+import { getLinkLabel, LinkOptionList } from './LinkOptionList';
 
 interface FilingFieldsetProps {
   permissions: Permissions;
   fields: FilingFields;
   errors: FieldErrors;
   onChange: (changes: FilingFields) => void;
-}
-
-export function getLinkLabel(sectionKey: RecordScope | null): string {
-  return sectionKey ? SCOPE_LABELS[sectionKey] : 'Not linked';
 }
 
 function describeReaders({ category, sectionKey }: FilingFields): string {
@@ -82,12 +79,7 @@ export function FilingFieldset({
         onChange={(expiresOn) => onChange({ expiresOn })}
       />
       <Dialog isOpen={isChoosingLink} title="Link to" onClose={() => setIsChoosingLink(false)}>
-        <ChoiceGroup
-          label="Part of the record"
-          options={links.map((value) => ({ value, label: getLinkLabel(value) }))}
-          value={fields.sectionKey}
-          onChange={handleLinkChange}
-        />
+        <LinkOptionList options={links} value={fields.sectionKey} onChange={handleLinkChange} />
       </Dialog>
     </>
   );

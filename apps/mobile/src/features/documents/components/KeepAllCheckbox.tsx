@@ -1,7 +1,10 @@
 import { formatFileSize } from '@kinrelay/shared/documents/fileSizes';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { SPACING } from '@/theme/metrics';
 import { setKeptOnPhone, useCachedDocumentsStore, useKeptIdsStore } from '../store/documentCache';
 
 interface KeepAllCheckboxProps {
@@ -17,15 +20,21 @@ export function KeepAllCheckbox({ record }: KeepAllCheckboxProps): ReactNode {
   }
   const totalBytes = documents.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   return (
-    <CheckboxRow
-      label="Keep all on this phone"
-      description={
-        isKept
-          ? `${cachedCount} of ${documents.length} ready to open with no signal.`
-          : `They open with no signal. Takes ${formatFileSize(totalBytes)}.`
-      }
-      isChecked={isKept}
-      onChange={(isChecked) => setKeptOnPhone(record.id, isChecked)}
-    />
+    <Card style={styles.card}>
+      <CheckboxRow
+        label="Keep all on this phone"
+        description={
+          isKept
+            ? `${cachedCount} of ${documents.length} ready to open with no signal.`
+            : `They open with no signal. Takes ${formatFileSize(totalBytes)}.`
+        }
+        isChecked={isKept}
+        onChange={(isChecked) => setKeptOnPhone(record.id, isChecked)}
+      />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginVertical: SPACING.xs, paddingVertical: SPACING.sm },
+});

@@ -46,7 +46,7 @@ export function RecordPhotoField({ record }: RecordPhotoFieldProps): ReactNode {
     }
     await enqueueUpload(file, { ...PHOTO_METADATA, recordId: record.id });
   });
-  const rejectionReason = record.documents.find(({ isPhoto }) => isPhoto)?.rejectionReason;
+  const unacceptedPhoto = record.documents.find(({ isPhoto }) => isPhoto);
 
   async function handleRemove(): Promise<void> {
     setIsConfirmingRemoval(false);
@@ -83,8 +83,23 @@ export function RecordPhotoField({ record }: RecordPhotoFieldProps): ReactNode {
       </Row>
       <PickerErrorNotice picker={picker} />
       {upload && <UploadStatusView upload={upload} />}
-      {!upload && rejectionReason && (
-        <Notice tone="error" message={getErrorCodeMessage(rejectionReason)} />
+      {upload && upload.status.state !== 'acknowledged' && (
+        <Button
+          label="Discard new photo"
+          variant="text"
+          tone="neutral"
+          isCompact
+          onPress={() => removeUpload(upload.id)}
+        />
+      )}
+      {!upload && unacceptedPhoto?.rejectionReason && (
+        <Notice
+          tone="error"
+          message={getErrorCodeMessage(unacceptedPhoto.rejectionReason)}
+          onDismiss={() =>
+            enqueueEdit(record.id, { type: 'deleteDocument', documentId: unacceptedPhoto.id })
+          }
+        />
       )}
       {!upload && record.photoDocId && (
         <Button

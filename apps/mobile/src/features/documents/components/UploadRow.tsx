@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { QueuedUpload } from '@/store/useUploadQueueStore';
 import { removeUpload } from '../store/uploadQueue';
 import { THUMBNAIL_SIZE } from './DocumentThumbnail';
+import { FailedFileRow } from './FailedFileRow';
 import { UploadStatusView } from './UploadStatusView';
 
 interface UploadRowProps {
@@ -13,22 +14,22 @@ interface UploadRowProps {
 
 export function UploadRow({ upload }: UploadRowProps): ReactNode {
   const { id, metadata, status } = upload;
-  const isRefused = status.state === 'refused';
+  if (status.state === 'refused') {
+    return (
+      <FailedFileRow title={metadata.title} onDismiss={() => removeUpload(id)}>
+        <UploadStatusView upload={upload} />
+      </FailedFileRow>
+    );
+  }
   return (
     <ListRow
       title={metadata.title}
-      leading={
-        <IconTile
-          icon={isRefused ? 'file-alert-outline' : 'cloud-upload-outline'}
-          tone={isRefused ? 'error' : 'info'}
-          size={THUMBNAIL_SIZE}
-        />
-      }
+      leading={<IconTile icon="cloud-upload-outline" tone="info" size={THUMBNAIL_SIZE} />}
       trailing={
-        status.state !== 'acknowledged' && (
+        status.state === 'waiting' && (
           <IconButton
             icon="close"
-            label={`${isRefused ? 'Dismiss' : 'Cancel upload of'} ${metadata.title}`}
+            label={`Cancel upload of ${metadata.title}`}
             onPress={() => removeUpload(id)}
           />
         )

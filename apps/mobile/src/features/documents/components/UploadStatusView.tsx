@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useConnectivityStore } from '@/store/useConnectivityStore';
 import { setUploadStatus, type QueuedUpload } from '@/store/useUploadQueueStore';
 import { useActiveUploadStore } from '../store/sendQueuedUploads';
@@ -23,27 +22,21 @@ export function UploadStatusView({ upload }: UploadStatusViewProps): ReactNode {
   const { id, metadata, status } = upload;
   const isOnline = useConnectivityStore((state) => state.isOnline);
   const progress = useActiveUploadStore((state) => (state.uploadId === id ? state.progress : null));
-  useAnnouncement(status.state === 'refused' ? status.reason : undefined);
 
   if (status.state === 'acknowledged') {
     return <StatusPill {...SCANNING_PILL} />;
   }
   if (status.state === 'refused') {
+    const retryAction = {
+      label: 'Try again',
+      onPress: () => setUploadStatus(id, { state: 'waiting', failureCount: 0 }),
+    };
     return (
-      <Stack gap="xs">
-        <AppText variant="secondary" color="error">
-          {status.reason}
-        </AppText>
-        {status.canRetry && (
-          <Button
-            label="Try again"
-            accessibilityLabel={`Try again, ${metadata.title}`}
-            variant="tonal"
-            isCompact
-            onPress={() => setUploadStatus(id, { state: 'waiting', failureCount: 0 })}
-          />
-        )}
-      </Stack>
+      <Notice
+        tone="error"
+        message={status.reason}
+        action={status.canRetry ? retryAction : undefined}
+      />
     );
   }
   if (progress !== null) {

@@ -2,14 +2,11 @@ import { getErrorCodeMessage } from '@kinrelay/shared/common/errorMessages';
 import type { VaultDocument } from '@kinrelay/shared/documents/documentSchemas';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import type { ReactNode } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { enqueueEdit } from '@/store/enqueueEdit';
 import type { QueuedUpload } from '@/store/useUploadQueueStore';
 import { DocumentRow } from './DocumentRow';
-import { THUMBNAIL_SIZE } from './DocumentThumbnail';
+import { FailedFileRow } from './FailedFileRow';
 import { UploadRow } from './UploadRow';
 
 export type VaultEntry = VaultDocument | QueuedUpload;
@@ -27,20 +24,11 @@ export function VaultRow({ record, entry }: VaultRowProps): ReactNode {
     return <DocumentRow record={record} document={entry} />;
   }
   return (
-    <ListRow
+    <FailedFileRow
       title={entry.title}
-      leading={<IconTile icon="shield-alert-outline" tone="error" size={THUMBNAIL_SIZE} />}
-      trailing={
-        <IconButton
-          icon="close"
-          label={`Dismiss ${entry.title}`}
-          onPress={() => enqueueEdit(record.id, { type: 'deleteDocument', documentId: entry.id })}
-        />
-      }
+      onDismiss={() => enqueueEdit(record.id, { type: 'deleteDocument', documentId: entry.id })}
     >
-      <AppText variant="secondary" color="error">
-        {getErrorCodeMessage(entry.rejectionReason)}
-      </AppText>
-    </ListRow>
+      <Notice tone="error" message={getErrorCodeMessage(entry.rejectionReason)} />
+    </FailedFileRow>
   );
 }

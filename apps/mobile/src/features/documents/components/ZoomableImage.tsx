@@ -26,7 +26,11 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
       <ScrollView maximumZoomScale={ZOOM_SCALE} contentContainerStyle={styles.verticalContent}>
-        <ScrollView horizontal contentContainerStyle={styles.horizontalContent}>
+        <ScrollView
+          horizontal
+          tabIndex={isZoomed ? 0 : -1}
+          contentContainerStyle={styles.horizontalContent}
+        >
           <Image
             accessible
             role="img"

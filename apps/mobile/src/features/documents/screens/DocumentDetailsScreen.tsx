@@ -20,7 +20,8 @@ import {
   type DocumentParams,
   type LoadedDocumentProps,
 } from '../components/DocumentLoader';
-import { FilingFieldset, getLinkLabel } from '../components/FilingFieldset';
+import { FilingFieldset } from '../components/FilingFieldset';
+import { getLinkLabel } from '../components/LinkOptionList';
 import { getFieldErrors } from '../getFieldErrors';
 import { useDocumentDraftStore } from '../store/useDocumentDraftStore';
 

@@ -13,6 +13,7 @@ const RECORD = buildRecordSnapshot();
 const DOCUMENT = buildDocument();
 
 const device = setUpDevice();
+jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(1000, 630));
 
 function renderPreview(overrides) {
   setCachedRecords({ ...RECORD, documents: [{ ...DOCUMENT, ...overrides }] });
@@ -42,12 +43,17 @@ it('says that a document is not on the phone while offline', async () => {
 });
 
 it('shows the JPEG preview of a HEIC image', async () => {
-  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(1000, 630));
   renderPreview({ mime: 'image/heic', hasPreview: true });
 
   const image = await screen.findByRole('img', { name: 'Neurology report' });
 
   expect(image.props.source.uri).toMatch(/preview\.jpg$/);
+});
+
+it('says that the preview of a TIFF is its first page', async () => {
+  renderPreview({ mime: 'image/tiff', hasPreview: true });
+
+  expect(await screen.findByText(/This shows the first page/)).toBeVisible();
 });
 
 it('offers another app for a Word file', async () => {

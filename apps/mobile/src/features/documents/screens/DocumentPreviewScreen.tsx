@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { getServices } from '@/services/Services';
 import {
@@ -53,6 +54,12 @@ function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
       }
       footer={
         <>
+          {document.mime === 'image/tiff' && document.hasPreview && (
+            <Notice
+              tone="info"
+              message="This shows the first page. Share the file to see any others."
+            />
+          )}
           <ErrorNotice error={sharing.error} />
           <Button
             label="Share or print"

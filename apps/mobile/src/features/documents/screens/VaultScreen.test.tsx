@@ -196,7 +196,7 @@ describe('uploads', () => {
     const { record } = renderVault();
     device.api.setResponse(UPLOAD_ROUTE, buildErrorResponse(402, 'plan_lapsed'));
     await enqueueUploadFixture(record.id);
-    const retryButton = await screen.findByRole('button', { name: 'Try again, IEP' });
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
     device.api.setResponse(UPLOAD_ROUTE, ACCEPTED_RESPONSE);
 
     fireEvent.press(retryButton);
