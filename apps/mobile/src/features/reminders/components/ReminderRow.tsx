@@ -12,6 +12,7 @@ import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Touchable } from '@/components/ui/Touchable';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
+import { useRecordViewReport } from '@/features/sync/hooks/useRecordViewReport';
 import { SPACING } from '@/theme/metrics';
 import type { RecordReminder } from '../groupReminders';
 import { getUrgency, REMINDER_TYPE_ICONS } from '../reminderPresentation';
@@ -33,6 +34,8 @@ export function ReminderRow({
 }: ReminderRowProps): ReactNode {
   const navigation = useNavigation();
   const { record, id, type, title, done } = reminder;
+  // The Reminders tab shows record content outside a `RecordLoader`.
+  useRecordViewReport(record);
   const urgency = getUrgency(reminder, now);
   const dueText = formatDueDate(reminder);
   const description = showsRecordName ? `${record.name} · ${dueText}` : dueText;
