@@ -1,5 +1,6 @@
 import type { Availability, WindowInputs } from '@kinrelay/shared/handoff/responseWindow';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
+import type { Queryable } from '../../database/database';
 import { definePreparedQuery } from '../../database/definePreparedQuery';
 import type { TransactionContext } from '../../database/runInTransaction';
 import type { Dependencies } from '../../dependencies';
@@ -20,6 +21,7 @@ const BATCH_SIZE = 50;
 
 interface RowProcessor {
   table: WindowTable;
+  getWarningSettledAt(database: Queryable, rowId: string): Promise<Date | null>;
   processRow(
     context: TransactionContext,
     successor: Successor,
@@ -28,11 +30,33 @@ interface RowProcessor {
   ): Promise<void>;
 }
 
+function createRowProcessor(
+  table: WindowTable,
+  processRow: RowProcessor['processRow']
+): RowProcessor {
+  const getWarningQuery = definePreparedQuery((database) =>
+    database
+      .select({ settledAt: notifications.emailSettledAt })
+      .from(table)
+      .innerJoin(notifications, eq(notifications.id, table.warningId))
+      .where(eq(table.id, sql.placeholder('rowId')))
+      .prepare(`select_${getTableName(table)}_warning`)
+  );
+  return {
+    table,
+    processRow,
+    async getWarningSettledAt(database, rowId) {
+      const [warning] = await getWarningQuery(database).execute({ rowId });
+      return warning?.settledAt ?? null;
+    },
+  };
+}
+
 /** Transfers are first, because one cancels the rules that ran on the previous owner's clock. */
-const ROW_PROCESSORS: RowProcessor[] = [
-  { table: ownershipTransfers, processRow: processDueTransfer },
-  { table: emergencyRequests, processRow: processDueRequest },
-  { table: handoffRules, processRow: processDueRule },
+const ROW_PROCESSORS = [
+  createRowProcessor(ownershipTransfers, processDueTransfer),
+  createRowProcessor(emergencyRequests, processDueRequest),
+  createRowProcessor(handoffRules, processDueRule),
 ];
 
 /** Every writer of a hand-off row holds its record's lock, so that lock is the claim on the row. */
@@ -48,7 +72,7 @@ const getRecordClaim = definePreparedQuery((database) =>
 
 async function claimAndProcessRow(
   context: TransactionContext,
-  { table, processRow }: RowProcessor,
+  { getWarningSettledAt, processRow }: RowProcessor,
   { id, memberId }: DueRow,
   availability: Availability
 ): Promise<void> {
@@ -58,12 +82,8 @@ async function claimAndProcessRow(
     return;
   }
   // Read under the lock: the row may have a newer warning than when it was listed.
-  const [warning] = await database
-    .select({ settledAt: notifications.emailSettledAt })
-    .from(table)
-    .innerJoin(notifications, eq(notifications.id, table.warningId))
-    .where(eq(table.id, id));
-  const inputs = { ...availability, now, warningSettledAt: warning?.settledAt ?? null };
+  const warningSettledAt = await getWarningSettledAt(database, id);
+  const inputs = { ...availability, now, warningSettledAt };
   await processRow(context, await getSuccessor(context, memberId), id, inputs);
 }
 

@@ -30,7 +30,9 @@ export function RequestDecisionCard({ successor, request }: RequestDecisionCardP
     decision.mutate('approve');
   }
 
-  const outcome = rules.emergency?.isDeniedByDefault ? 'it is denied' : 'they get access';
+  const outcome = rules.emergency?.isDeniedByDefault
+    ? 'it is denied'
+    : `they get ${recordName}'s record`;
   return (
     <>
       {request.state === 'open' && (

@@ -21,7 +21,7 @@ interface SuccessorSectionProps {
 }
 
 export function SuccessorSection({ successor }: SuccessorSectionProps): ReactNode {
-  const { name, hasAccepted, releasedRule, transfer } = successor;
+  const { name, recordName, hasAccepted, releasedRule, transfer } = successor;
   const test = useHandoffMutation(() => sendTestNotices(successor));
   const permission = useHandoffMutation((isAllowed: boolean) =>
     setTransferPermission(successor, isAllowed)
@@ -29,10 +29,13 @@ export function SuccessorSection({ successor }: SuccessorSectionProps): ReactNod
   return (
     <Stack>
       <Row>
-        <Avatar name={name} size={40} />
-        <AppText variant="barTitle" isHeading>
-          {name}
-        </AppText>
+        <Avatar name={name} />
+        <Stack gap="xxs" isFlexible>
+          <AppText variant="barTitle" isHeading>
+            {name}
+          </AppText>
+          <AppText variant="secondary">Successor for {recordName}</AppText>
+        </Stack>
       </Row>
       {!hasAccepted && (
         <Notice
@@ -50,7 +53,7 @@ export function SuccessorSection({ successor }: SuccessorSectionProps): ReactNod
       )}
       <Card>
         <CheckboxRow
-          label={`Let ${name} take ownership`}
+          label={`Let ${name} take ownership later`}
           description="After a hand-off they can ask to own the record, so that it stays up to date. You get 7 days to object."
           isChecked={transfer !== undefined}
           onChange={(isAllowed) => permission.mutate(isAllowed)}
