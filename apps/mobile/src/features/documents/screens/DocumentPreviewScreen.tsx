@@ -19,6 +19,16 @@ import {
   useOpenDocumentStore,
 } from '../store/documentCache';
 
+const MAX_HEADER_CODE_POINTS = 32;
+
+/** The header wraps, so at large text sizes a long title would leave no room for the document. */
+function truncateTitle(title: string): string {
+  const codePoints = [...title];
+  return codePoints.length > MAX_HEADER_CODE_POINTS
+    ? `${codePoints.slice(0, MAX_HEADER_CODE_POINTS).join('')}…`
+    : title;
+}
+
 function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
   const navigation = useNavigation();
   const sharing = useMutation({
@@ -40,7 +50,7 @@ function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
 
   return (
     <Screen
-      title={document.title}
+      title={truncateTitle(document.title)}
       isScrollable={false}
       headerAction={
         <Button
