@@ -1,7 +1,7 @@
 import type { ResetStatus } from '@kinrelay/shared/auth/signInSchemas';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import type { TransactionContext } from '../../../database/runInTransaction';
-import { handoffRules } from '../../handoff/tables';
+import { emergencyRequests, handoffRules } from '../../handoff/tables';
 import { isMemberActive } from '../../members/isMemberActive';
 import { members } from '../../members/tables';
 import { careRecords } from '../../records/tables';
@@ -17,12 +17,16 @@ async function hasPendingOrReleasedRecord(
     .from(handoffRules)
     .innerJoin(members, eq(members.id, handoffRules.memberId))
     .innerJoin(careRecords, eq(careRecords.id, members.recordId))
+    .leftJoin(emergencyRequests, eq(emergencyRequests.memberId, members.id))
     .where(
       and(
         eq(careRecords.ownerId, ownerId),
         eq(members.role, 'successor'),
         isMemberActive(now),
-        inArray(handoffRules.state, ['pending', 'released'])
+        or(
+          inArray(handoffRules.state, ['pending', 'released']),
+          eq(emergencyRequests.state, 'open')
+        )
       )
     );
   return rules.length > 0;

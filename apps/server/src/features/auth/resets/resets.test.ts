@@ -13,6 +13,7 @@ import {
   createReleasedSuccessorFixture,
   listNotificationKinds,
 } from '../../../../test/fixtures';
+import { createHandoffFixture } from '../../../../test/handoffFixtures';
 import { users } from '../tables';
 
 const server = await createTestServer();
@@ -169,6 +170,17 @@ describe('during a hand-off', () => {
     await createReleasedSuccessorFixture(server, recordId);
 
     await runJobsAfter(200 * HOUR_MS);
+
+    expect(await isEnrolled(owner)).toBe(true);
+  });
+
+  it('does not complete without approval while an emergency request is open', async () => {
+    const { owner, requestAccess } = await createHandoffFixture(server);
+    await startReset(owner);
+    await runJobsAfter(24 * HOUR_MS);
+    await requestAccess();
+
+    await runJobsAfter(48 * HOUR_MS);
 
     expect(await isEnrolled(owner)).toBe(true);
   });
