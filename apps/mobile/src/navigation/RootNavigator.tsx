@@ -1,5 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { ScreenBannerContext } from '@/components/ui/Screen';
 import { EnrolmentScreen } from '@/features/auth/screens/EnrolmentScreen';
@@ -14,9 +17,12 @@ import { deferIncomingLinks, LINKING } from './linking';
 import { SignedInRuntime } from './SignedInRuntime';
 import { TabNavigator } from './TabNavigator';
 
-const SCREEN_OPTIONS = { headerShown: false };
-
 const Stack = createNativeStackNavigator();
+
+function useScreenOptions(): NativeStackNavigationOptions {
+  const { isReducedMotion } = useAppTheme();
+  return { headerShown: false, animation: isReducedMotion ? 'none' : 'default' };
+}
 
 function useNavigationTheme(): Theme {
   const { colors, dark } = useAppTheme();
@@ -37,11 +43,12 @@ function useNavigationTheme(): Theme {
 /** Handles no link, so that a link opens in `SignedInNavigator` after sign-in. */
 function SignedOutNavigator(): ReactNode {
   const theme = useNavigationTheme();
+  const screenOptions = useScreenOptions();
   const status = useSessionStore((state) => state.status);
   useEffect(deferIncomingLinks, []);
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {status === 'loadingUser' && (
           <Stack.Screen name="Loading" component={SessionLoadingScreen} />
         )}
@@ -55,10 +62,11 @@ function SignedOutNavigator(): ReactNode {
 
 function SignedInNavigator(): ReactNode {
   const theme = useNavigationTheme();
+  const screenOptions = useScreenOptions();
   return (
     <NavigationContainer linking={LINKING} theme={theme}>
       <Stack.Navigator
-        screenOptions={SCREEN_OPTIONS}
+        screenOptions={screenOptions}
         screenLayout={({ route, children }) => (
           <ScreenBannerContext value={route.name !== 'SignIn' && <SyncBanner />}>
             {children}

@@ -5,8 +5,10 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { HomeScreen } from '@/features/records/screens/HomeScreen';
 import { RemindersScreen } from '@/features/reminders/screens/RemindersScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
-import { MIN_TARGET_SIZE } from '@/theme/metrics';
+import { MAX_BAR_TEXT_SCALE, MIN_TARGET_SIZE } from '@/theme/metrics';
+import { createTypography } from '@/theme/typography';
 import { useAppTheme } from '@/theme/useAppTheme';
+import { useTextScale } from '@/theme/useTextScale';
 
 export type TabParamList = { Home: undefined; Reminders: undefined; Settings: undefined };
 
@@ -19,7 +21,8 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
-  const { colors, typography } = useAppTheme();
+  const { colors } = useAppTheme();
+  const labelStyle = createTypography(Math.min(useTextScale(), MAX_BAR_TEXT_SCALE)).caption;
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -27,8 +30,9 @@ export function TabNavigator(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
-        tabBarLabelStyle: typography.caption,
-        tabBarStyle: { height: MIN_TARGET_SIZE + typography.caption.lineHeight + insets.bottom },
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: labelStyle,
+        tabBarStyle: { height: MIN_TARGET_SIZE + labelStyle.lineHeight + insets.bottom },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']}

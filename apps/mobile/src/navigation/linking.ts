@@ -2,6 +2,8 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { APP_ROUTES } from './appRoutes';
 
+export const TAB_PATHS = { Home: 'home', Reminders: 'reminders', Settings: 'settings' };
+
 const routePaths = Object.entries(APP_ROUTES).map(([name, { path }]) => [name, path]);
 
 let deferredUrl: string | null = null;
@@ -29,7 +31,7 @@ export const LINKING: LinkingOptions<ReactNavigation.RootParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: 'home', Reminders: 'reminders', Settings: 'settings' } },
+      Tabs: { screens: TAB_PATHS },
       ...Object.fromEntries(routePaths),
     },
   },

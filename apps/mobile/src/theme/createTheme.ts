@@ -4,7 +4,13 @@ import { DARK_COLORS, LIGHT_COLORS, type Palette } from './colors';
 import { RADIUS } from './metrics';
 import { createTypography, type Typography } from './typography';
 
-export interface AppTheme extends MD3Theme {
+interface ThemeSettings {
+  isDark: boolean;
+  textScale: number;
+  isReducedMotion: boolean;
+}
+
+export interface AppTheme extends MD3Theme, Omit<ThemeSettings, 'isDark'> {
   colors: MD3Theme['colors'] & Palette;
   typography: Typography;
   cardStyle: ViewStyle;
@@ -42,7 +48,7 @@ function createColors(palette: Palette): AppTheme['colors'] {
   };
 }
 
-export function createTheme(isDark: boolean, textScale: number): AppTheme {
+export function createTheme({ isDark, textScale, isReducedMotion }: ThemeSettings): AppTheme {
   const palette = isDark ? DARK_COLORS : LIGHT_COLORS;
   const typography = createTypography(textScale);
   const cardEdge = isDark
@@ -53,6 +59,8 @@ export function createTheme(isDark: boolean, textScale: number): AppTheme {
     colors: createColors(palette),
     fonts: configureFonts({ config: { fontFamily: typography.body.fontFamily, letterSpacing: 0 } }),
     typography,
+    textScale,
+    isReducedMotion,
     cardStyle: { backgroundColor: palette.surface, borderRadius: RADIUS.card, ...cardEdge },
   };
 }

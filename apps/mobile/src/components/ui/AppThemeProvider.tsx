@@ -1,5 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { createTheme } from '@/theme/createTheme';
 
@@ -9,6 +9,19 @@ interface AppThemeProviderProps {
   children: ReactNode;
 }
 
+function useIsReducedMotion(): boolean {
+  const [isReducedMotion, setIsReducedMotion] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReducedMotion);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReducedMotion
+    );
+    return () => subscription.remove();
+  }, []);
+  return isReducedMotion;
+}
+
 export function AppThemeProvider({
   themePreference,
   textScale,
@@ -16,7 +29,11 @@ export function AppThemeProvider({
 }: AppThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme();
   const isDark = (themePreference === 'system' ? systemScheme : themePreference) === 'dark';
-  const theme = useMemo(() => createTheme(isDark, textScale), [isDark, textScale]);
+  const isReducedMotion = useIsReducedMotion();
+  const theme = useMemo(
+    () => createTheme({ isDark, textScale, isReducedMotion }),
+    [isDark, textScale, isReducedMotion]
+  );
   return (
     <PaperProvider theme={theme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -28,11 +28,7 @@ export function Avatar({ name, imageUri, size = 48 }: AvatarProps): ReactNode {
       {imageUri ? (
         <Image source={{ uri: imageUri }} style={shape} />
       ) : (
-        <AppText
-          variant={size > 56 ? 'pageTitle' : 'cardTitle'}
-          color="primary"
-          allowFontScaling={false}
-        >
+        <AppText variant={size > 56 ? 'pageTitle' : 'cardTitle'} color="primary" maxScale={1}>
           {getInitials(name)}
         </AppText>
       )}

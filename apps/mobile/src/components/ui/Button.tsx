@@ -3,11 +3,12 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { MIN_CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/useAppTheme';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   /** Replaces `label` for screen readers when several buttons share it. It must contain `label`. */
   accessibilityLabel?: string;
@@ -34,6 +35,7 @@ export function Button({
   isDisabled,
 }: ButtonProps): ReactNode {
   const { colors } = useAppTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const activeTone = isDisabled ? 'neutral' : tone;
   const activeVariant = isDisabled && variant === 'filled' ? 'tonal' : variant;
   const contentColor = activeVariant === 'filled' ? 'onPrimary' : activeTone;
@@ -46,7 +48,7 @@ export function Button({
   return (
     <Touchable
       label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
       style={[
@@ -56,7 +58,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {icon && !isLoading && <Icon name={icon} color={contentColor} size={20} />}
+      {icon && !isLoading && !isNarrowLayout && <Icon name={icon} color={contentColor} size={20} />}
       <AppText variant={isCompact ? 'label' : 'cardTitle'} color={contentColor} isCentered>
         {label}
       </AppText>

@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
+import { MAX_BAR_TEXT_SCALE, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Row } from './Row';
 import { useDialogStack } from './useDialogStack';
+import { useFocusRestoration } from './useFocusRestoration';
 
 const FADE_DURATION_MS = 150;
+/** react-native-modal treats 0 as unset. */
+const MIN_DURATION_MS = 1;
 
 interface DialogProps {
   isOpen: boolean;
@@ -20,39 +22,63 @@ interface DialogProps {
 }
 
 export function Dialog({ isOpen, title, onClose, children }: DialogProps): ReactNode {
-  const { colors, cardStyle } = useAppTheme();
+  const { colors, cardStyle, isReducedMotion } = useAppTheme();
   const { isMounted, isVisible, handleHidden } = useDialogStack(isOpen);
   const insets = useSafeAreaInsets();
+  useFocusRestoration(isOpen || isMounted);
   if (!isMounted) {
     return null;
   }
+
+  const marginTop = insets.top + SPACING.md;
+  const durationMs = isReducedMotion ? MIN_DURATION_MS : FADE_DURATION_MS;
+  // The library's own backdrop is an unlabelled stop for screen readers and keyboards.
+  const backdrop = (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onClose}
+      style={[styles.fill, { backgroundColor: colors.scrim }]}
+    />
+  );
   return (
     <Modal
       aria-label={title}
       isVisible={isVisible}
-      onBackdropPress={onClose}
+
       onBackButtonPress={onClose}
       onModalHide={handleHidden}
       animationIn="fadeIn"
       animationOut="fadeOut"
-      animationInTiming={FADE_DURATION_MS}
-      animationOutTiming={FADE_DURATION_MS}
-      backdropColor={colors.scrim}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      customBackdrop={backdrop}
       backdropOpacity={0.6}
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
-      style={{ marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md }}
+      style={{ marginTop, marginBottom: insets.bottom + SPACING.md }}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={marginTop}
+        style={styles.container}
+      >
         <View style={[cardStyle, styles.dialog]} onAccessibilityEscape={onClose}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Row>
-              <AppText variant="dialogTitle" isHeading style={styles.title}>
+            <View style={styles.header}>
+              <AppText
+                variant="dialogTitle"
+                isHeading
+                maxScale={MAX_BAR_TEXT_SCALE}
+                style={styles.fill}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" onPress={onClose} />
-            </Row>
+            </View>
             {children}
           </ScrollView>
         </View>
@@ -70,5 +96,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.dialog,
   },
   content: { padding: SPACING.lg, gap: SPACING.md },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.xs },
+  fill: { flex: 1 },
 });

@@ -16,7 +16,7 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress, tone }: IconButtonProps): ReactNode {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable label={label} onPress={onPress} style={styles.button}>
       {tone ? (
         <IconTile icon={icon} tone={tone} size={MIN_TARGET_SIZE} />
       ) : (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { MIN_CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -12,7 +13,7 @@ interface ListRowProps {
   description?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the icon tile. */
+  /** Replaces the icon tile. Both are decorative, and give way to large text. */
   leading?: ReactNode;
   /** Shown before the chevron. In a pressable row it must not be a control. */
   trailing?: ReactNode;
@@ -34,9 +35,10 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps): ReactNode {
+  const isNarrowLayout = useIsNarrowLayout();
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {!isNarrowLayout && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <View style={styles.text}>
         <AppText variant="cardTitle">{title}</AppText>
         {description ? <AppText variant="secondary">{description}</AppText> : null}
@@ -50,9 +52,9 @@ export function ListRow({
   }
   const label = accessibilityLabel ?? [title, description].filter(Boolean).join(', ');
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.row}>
+    <Touchable label={label} onPress={onPress} style={styles.row}>
       {content}
-      <Icon name="chevron-right" color="outline" />
+      {!isNarrowLayout && <Icon name="chevron-right" color="outline" />}
     </Touchable>
   );
 }

@@ -25,9 +25,11 @@ interface NoticeProps {
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** Defaults to true for errors and successes. Set it for any other result of an action. */
+  isAnnounced?: boolean;
 }
 
-/** An inline banner. Errors and successes are announced to screen readers. */
+/** An inline banner. */
 export function Notice({
   tone,
   title,
@@ -35,9 +37,10 @@ export function Notice({
   icon = ICON_BY_TONE[tone],
   action,
   onDismiss,
+  isAnnounced = tone === 'error' || tone === 'success',
 }: NoticeProps): ReactNode {
   const { colors } = useAppTheme();
-  useAnnouncement(tone === 'error' || tone === 'success' ? message : undefined);
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

@@ -35,7 +35,7 @@ export function PickerField({
         <Touchable
           label={`${fieldLabel}, ${valueText ?? placeholder}`}
           accessibilityHint={fieldProps.error ?? fieldProps.help}
-          onPress={() => onPress()}
+          onPress={onPress}
           style={styles.button}
         >
           <Icon name={icon} />

@@ -1,9 +1,19 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/useAppTheme';
+import { useTextScale } from '@/theme/useTextScale';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** In a shorter window, as in landscape or at large text sizes, the footer scrolls with the page. */
+const MIN_PINNED_FOOTER_WINDOW_HEIGHT = 440;
 
 /** App-wide banners, such as the offline banner, that every screen shows under its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -26,6 +36,9 @@ export function Screen({
   const { colors } = useAppTheme();
   const banner = useContext(ScreenBannerContext);
   const insets = useSafeAreaInsets();
+  const isShortWindow =
+    useWindowDimensions().height / useTextScale() < MIN_PINNED_FOOTER_WINDOW_HEIGHT;
+  const isFooterInline = isScrollable && isShortWindow;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -35,6 +48,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar's inset.
+      keyboardVerticalOffset={-safeAreaPadding.paddingBottom}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={[styles.fill, safeAreaPadding]}>
@@ -46,11 +61,21 @@ export function Screen({
             contentContainerStyle={[styles.column, styles.content]}
           >
             {children}
+            {footer && isFooterInline ? <View style={styles.inlineFooter}>{footer}</View> : null}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        {footer && !isFooterInline ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.pinnedFooter}
+            contentContainerStyle={[styles.column, styles.footer]}
+          >
+            {footer}
+          </ScrollView>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -65,5 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   content: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  inlineFooter: { gap: SPACING.xs, marginTop: 'auto' },
+  pinnedFooter: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   footer: { gap: SPACING.xs, paddingVertical: SPACING.sm },
 });

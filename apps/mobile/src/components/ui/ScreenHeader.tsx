@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/theme/metrics';
+import { MAX_BAR_TEXT_SCALE, SPACING } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,13 +23,19 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
+  useHardwareBack(onBack);
   const hasBackButton = Boolean(onBack) || (!isTabRoot && navigation.canGoBack());
   return (
     <View style={[styles.bar, hasBackButton && styles.barWithBackButton]}>
       {hasBackButton && (
         <IconButton icon="arrow-left" label="Back" onPress={onBack ?? navigation.goBack} />
       )}
-      <AppText variant={isTabRoot ? 'pageTitle' : 'barTitle'} isHeading style={styles.title}>
+      <AppText
+        variant={isTabRoot ? 'pageTitle' : 'barTitle'}
+        isHeading
+        maxScale={MAX_BAR_TEXT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {headerAction}

@@ -15,21 +15,24 @@ interface StatusPillProps {
 export function StatusPill({ label, tone, icon }: StatusPillProps): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.pill, { backgroundColor: colors[`${tone}Container`] }]}>
-      {icon && <Icon name={icon} color={tone} size={14} />}
-      <AppText variant="caption" color={tone}>
-        {label}
-      </AppText>
+    <View style={styles.frame}>
+      <View style={[styles.pill, { backgroundColor: colors[`${tone}Container`] }]}>
+        {icon && <Icon name={icon} color={tone} size={14} />}
+        <AppText variant="caption" color={tone}>
+          {label}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Sizes the pill to its label in a column, and leaves its alignment to the parent in a row.
+  frame: { flexDirection: 'row', maxWidth: '100%' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
+    flexShrink: 1,
     gap: SPACING.xxs,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xxs,

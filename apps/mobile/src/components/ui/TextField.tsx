@@ -10,7 +10,6 @@ type InputProps = Pick<
   TextInputProps,
   | 'autoCapitalize'
   | 'autoComplete'
-  | 'autoCorrect'
   | 'autoFocus'
   | 'defaultValue'
   | 'inputMode'
@@ -46,6 +45,11 @@ export function TextField({
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface, fontSize: typography.body.fontSize }}
         contentStyle={inputProps.multiline ? styles.multiline : styles.singleLine}
+        // iOS keeps the caret above the keyboard only when the page scrolls and the input does not.
+        scrollEnabled={false}
+        // Autocorrect rewrites names, medications and doses.
+        autoCorrect={false}
+        spellCheck={Boolean(inputProps.multiline)}
         {...inputProps}
       />
     </FieldFrame>

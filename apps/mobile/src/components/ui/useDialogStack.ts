@@ -53,3 +53,17 @@ export function useDialogStack(isOpen: boolean): DialogPresentation {
 
   return { isMounted, isVisible: isTopmost, handleHidden };
 }
+
+/** Resolves when no dialog holds the native modal. */
+export function waitForDialogsToClose(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useDialogStackStore.subscribe(resolveIfClosed);
+    function resolveIfClosed(): void {
+      if (useDialogStackStore.getState().mountedId === null) {
+        unsubscribe();
+        resolve();
+      }
+    }
+    resolveIfClosed();
+  });
+}

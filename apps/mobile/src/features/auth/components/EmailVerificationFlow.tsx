@@ -75,7 +75,6 @@ export function EmailVerificationFlow({
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="send"
       />
       <ErrorNotice {...noticeProps} />

@@ -40,7 +40,6 @@ export function NameStep({ header }: NameStepProps): ReactNode {
         onSubmitEditing={handleSave}
         autoCapitalize="words"
         autoComplete="name"
-        autoCorrect={false}
         returnKeyType="next"
       />
       <ErrorNotice {...noticeProps} />

@@ -81,7 +81,6 @@ export function RecoveryKeyFlow({
         onSubmitEditing={confirmation.isPending ? undefined : handleConfirm}
         autoCapitalize="characters"
         autoComplete="off"
-        autoCorrect={false}
         returnKeyType="done"
       />
       <ErrorNotice {...noticeProps} />

@@ -27,7 +27,6 @@ export function RecoveryKeyForm({ onSubmit }: RecoveryKeyFormProps): ReactNode {
         onSubmitEditing={handleSubmit}
         autoCapitalize="characters"
         autoComplete="off"
-        autoCorrect={false}
         spellCheck={false}
         returnKeyType="done"
       />

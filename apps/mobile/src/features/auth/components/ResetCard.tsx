@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { decideReset } from '@/services/api/endpoints/auth';
 import { queryClient } from '@/store/queryClient';
@@ -44,12 +44,11 @@ export function ResetCard({ reset }: ResetCardProps): ReactNode {
   });
   return (
     <Card>
-      <Row>
-        <IconTile icon="lock-reset" tone="secondary" />
-        <AppText variant="cardTitle" isHeading>
-          {reset.isOwn ? 'Your' : `${reset.displayName}’s`} sign-in is being reset
-        </AppText>
-      </Row>
+      <CardHeading
+        icon="lock-reset"
+        tone="secondary"
+        title={`${reset.isOwn ? 'Your' : `${reset.displayName}’s`} sign-in is being reset`}
+      />
       <AppText variant="secondary">
         {approval.isSuccess ? 'You approved this reset.' : getAdvice(reset)}
       </AppText>

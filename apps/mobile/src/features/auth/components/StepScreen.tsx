@@ -7,7 +7,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useHardwareBack } from '../hooks/useHardwareBack';
 
 const TILE_SIZE = 56;
 
@@ -38,7 +37,6 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactNode {
   useAnnouncement(heading);
-  useHardwareBack(header.onBack);
   return (
     <Screen key={heading} {...header} footer={footer}>
       {progress !== undefined && <ProgressBar label={header.title} progress={progress} />}

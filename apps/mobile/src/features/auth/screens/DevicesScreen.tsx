@@ -2,6 +2,7 @@ import type { SessionSummary } from '@kinrelay/shared/auth/securitySchemas';
 import { formatDate, formatDateTime } from '@kinrelay/shared/common/dates';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
@@ -9,7 +10,6 @@ import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { revokeSession } from '@/services/api/endpoints/security';
 import { queryClient } from '@/store/queryClient';
-import { ConfirmedActionButton } from '../components/ConfirmedActionButton';
 import { SecurityOverviewLoader } from '../components/SecurityOverviewLoader';
 import { runWithReverification } from '../reverification';
 import { SECURITY_OVERVIEW_QUERY } from '../securityQueries';
@@ -38,7 +38,7 @@ function SessionRow({
       ) : (
         <Stack gap="xs">
           <AppText variant="secondary">Last used {formatDate(lastUsedAt)}</AppText>
-          <ConfirmedActionButton
+          <ConfirmButton
             label="Sign out"
             accessibilityLabel={`Sign out ${deviceName}`}
             variant="outlined"

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +13,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { deletePasskey } from '@/services/api/endpoints/security';
 import { useSessionStore } from '@/store/useSessionStore';
-import { ConfirmedActionButton } from '../components/ConfirmedActionButton';
 import { SecurityOverviewLoader } from '../components/SecurityOverviewLoader';
 import { addPasskey, applySecurityChange } from '../securityActions';
 
@@ -25,7 +25,7 @@ function PasskeyRow({ id, deviceName, createdAt, hasPrivateKey }: PasskeySummary
             ? 'Also unlocks protected numbers on a new phone.'
             : 'On a new phone, protected numbers also need your recovery key.'}
         </AppText>
-        <ConfirmedActionButton
+        <ConfirmButton
           label="Remove"
           accessibilityLabel={`Remove the passkey made on ${deviceName}`}
           variant="outlined"

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { deleteSecondAddress } from '@/services/api/endpoints/security';
 import { useSessionStore } from '@/store/useSessionStore';
 import { AddressFlow } from '../components/AddressFlow';
-import { ConfirmedActionButton } from '../components/ConfirmedActionButton';
 import { applySecurityChange } from '../securityActions';
 
 export function SecondAddressScreen(): ReactNode {
@@ -18,9 +18,9 @@ export function SecondAddressScreen(): ReactNode {
   }
 
   const removeButton = (
-    <ConfirmedActionButton
+    <ConfirmButton
       label="Remove my second address"
-      variant="text"
+
       dialog={{
         title: 'Remove this address?',
         message: `${removableEmail} will no longer get sign-in codes or urgent notices.`,

@@ -4,7 +4,7 @@ import { formatFileSize } from '@kinrelay/shared/documents/fileSizes';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -27,21 +27,12 @@ export function CurrentPlanCard({
   const needsAttention = subscription?.status === 'lapsed' || subscription?.status === 'grace';
   return (
     <Card>
-      <Row>
-        <IconTile
-          icon={needsAttention ? 'alert-outline' : 'star-four-points-outline'}
-          tone={needsAttention ? 'warning' : 'secondary'}
-          size={48}
-        />
-        <Stack gap="xxs" isFlexible>
-          <AppText variant="barTitle" isHeading>
-            {subscription ? `${PLAN_NAMES[subscription.plan]} plan` : 'You need no plan'}
-          </AppText>
-          <AppText variant="secondary">
-            {describeSubscription(subscription, getServices().clock.now())}
-          </AppText>
-        </Stack>
-      </Row>
+      <CardHeading
+        icon={needsAttention ? 'alert-outline' : 'star-four-points-outline'}
+        tone={needsAttention ? 'warning' : 'secondary'}
+        title={subscription ? `${PLAN_NAMES[subscription.plan]} plan` : 'You do not need a plan'}
+        message={describeSubscription(subscription, getServices().clock.now())}
+      />
       {!subscription && (
         <AppText color="onSurfaceVariant">
           If you create a record of your own, you start a free {TRIAL_DAYS}-day Family trial.

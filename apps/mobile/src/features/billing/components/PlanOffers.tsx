@@ -57,6 +57,7 @@ export function PlanOffers({ subscription, userId }: PlanOffersProps): ReactNode
             {isChosen && purchase.data === 'pending' && (
               <Notice
                 tone="info"
+                isAnnounced
                 message="The purchase is waiting for approval. Your plan starts once it is approved."
               />
             )}
@@ -92,6 +93,7 @@ export function PlanOffers({ subscription, userId }: PlanOffersProps): ReactNode
           {restoration.isSuccess && (
             <Notice
               tone={restoration.data > 0 ? 'success' : 'info'}
+              isAnnounced
               message={
                 restoration.data > 0
                   ? 'Your purchases are restored.'

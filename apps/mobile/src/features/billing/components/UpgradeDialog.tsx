@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { useUpgradePromptStore } from '@/store/useUpgradePromptStore';
 
@@ -31,10 +29,7 @@ export function UpgradeDialog(): ReactNode {
 
   return (
     <Dialog isOpen title={isOwner ? ownerTitle : 'Not available right now'} onClose={closePrompt}>
-      <Row>
-        <IconTile icon="star-four-points-outline" tone="secondary" size={48} />
-        <AppText>{getErrorMessage(error)}</AppText>
-      </Row>
+      <AppText color="onSurfaceVariant">{getErrorMessage(error)}</AppText>
       {isOwner ? (
         <Stack gap="xs">
           <Button label="See plans" onPress={handleSeePlans} />

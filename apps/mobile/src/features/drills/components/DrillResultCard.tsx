@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
 
 const STATE_LABELS = { waiting: 'Waiting for them', opened: 'Opened', missed: 'Not opened' };
@@ -19,21 +19,20 @@ export function DrillResultCard({ drill }: DrillResultCardProps): ReactNode {
   const missingItems = DRILL_ITEMS.filter((item) => !drill.foundItems.includes(item));
   return (
     <Card>
-      <Row>
-        <Avatar name={drill.successorName} />
-        <Stack gap="xxs" isFlexible>
-          <AppText variant="cardTitle">{drill.successorName}</AppText>
-          <AppText variant="secondary">{formatDate(drill.startedAt)}</AppText>
-          {drill.state === 'completed' ? (
-            <StatusPill
-              label={`Found ${drill.confirmedItems} of ${DRILL_ITEMS.length}`}
-              tone={missingItems.length > 0 ? 'warning' : 'success'}
-            />
-          ) : (
-            <StatusPill label={STATE_LABELS[drill.state]} tone="neutral" />
-          )}
-        </Stack>
-      </Row>
+      <CardHeading
+        leading={<Avatar name={drill.successorName} />}
+        title={drill.successorName}
+        message={formatDate(drill.startedAt)}
+      >
+        {drill.state === 'completed' ? (
+          <StatusPill
+            label={`Found ${drill.confirmedItems} of ${DRILL_ITEMS.length}`}
+            tone={missingItems.length > 0 ? 'warning' : 'success'}
+          />
+        ) : (
+          <StatusPill label={STATE_LABELS[drill.state]} tone="neutral" />
+        )}
+      </CardHeading>
       {drill.state === 'completed' &&
         missingItems.map((item) => (
           <Row key={item} gap="xs">

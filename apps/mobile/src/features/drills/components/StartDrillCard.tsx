@@ -10,9 +10,9 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -35,12 +35,7 @@ export function StartDrillCard({ record }: StartDrillCardProps): ReactNode {
 
   return (
     <Card>
-      <Row>
-        <IconTile icon="clipboard-check-outline" tone="tertiary" size={48} />
-        <AppText variant="barTitle" isHeading>
-          Rehearse once a year
-        </AppText>
-      </Row>
+      <CardHeading icon="clipboard-check-outline" tone="tertiary" title="Rehearse once a year" />
       <AppText color="onSurfaceVariant">
         Your successor gets {DRILL_PREVIEW_MINUTES} minutes with these five items and nothing else.
         You see what they could not find.

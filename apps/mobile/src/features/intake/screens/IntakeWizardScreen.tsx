@@ -5,21 +5,21 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { FieldLabelSuffixContext } from '@/components/ui/useFieldLabel';
 import { LapsedPlanNotice } from '@/features/billing/components/LapsedPlanNotice';
 import { SuccessorSetup } from '@/features/members/components/SuccessorSetup';
 import { DraftErrorNotice } from '@/features/records/components/editor/DraftErrorNotice';
 import { ScopeEditor } from '@/features/records/components/editor/ScopeEditor';
-import { HeaderButton } from '@/features/records/components/HeaderButton';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { SCOPE_ICONS } from '@/features/records/scopeIcons';
 import { publishFormDraft } from '@/features/records/store/publishFormDraft';
 import { getDraft } from '@/features/records/store/useDraftStore';
-import { StepHeading } from '../components/StepHeading';
 import { saveIntakeStepIndex, useIntakeStore } from '../store/useIntakeStore';
 
 interface IntakeWizardProps {
@@ -87,7 +87,12 @@ function IntakeWizard({ record }: IntakeWizardProps): ReactNode {
           )
         }
       >
-        <StepHeading step={step} stepNumber={stepIndex + 1} />
+        <StepHeading
+          title={step.title}
+          help={step.help}
+          stepNumber={stepIndex + 1}
+          stepCount={INTAKE_STEPS.length}
+        />
         <LapsedPlanNotice record={record} />
         {step.scopes.map((scope) => (
           <Stack key={scope}>

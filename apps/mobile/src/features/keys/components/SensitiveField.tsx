@@ -89,7 +89,6 @@ export function SensitiveField({
         multiline={isMultiline}
         autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
         spellCheck={false}
       />
     );

@@ -3,10 +3,10 @@ import { ROLE_EXPLANATIONS } from '@kinrelay/shared/members/roles';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { answerInvitation } from '@/services/api/endpoints/members';
 import { syncRecords } from '@/store/syncRecords';
-import { EndMembershipButton } from './EndMembershipButton';
 import { PromptCard } from './PromptCard';
 
 interface InvitationCardProps {
@@ -47,12 +47,14 @@ export function InvitationCard({ invitation, onAnswered }: InvitationCardProps):
           onPress={acceptance.mutate}
         />
       )}
-      <EndMembershipButton
+      <ConfirmButton
         label="Decline"
         tone="neutral"
-        title="Decline this invitation?"
-        message={`${ownerName} will be told, and can invite you again later.`}
-        confirmLabel="Decline invitation"
+        dialog={{
+          title: 'Decline this invitation?',
+          message: `${ownerName} will be told, and can invite you again later.`,
+          confirmLabel: 'Decline invitation',
+        }}
         onConfirm={handleDecline}
       />
     </PromptCard>

@@ -1,9 +1,9 @@
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { leaveCircle } from '@/services/api/endpoints/members';
 import { syncRecord } from '@/store/syncRecords';
-import { EndMembershipButton } from './EndMembershipButton';
 
 interface LeaveCircleButtonProps {
   record: RecordSnapshot;
@@ -20,11 +20,13 @@ export function LeaveCircleButton({ record, label }: LeaveCircleButtonProps): Re
   }
 
   return (
-    <EndMembershipButton
+    <ConfirmButton
       label={label}
-      title={`Leave ${record.name}’s circle?`}
-      message={`You will no longer be able to open this record, even in an emergency. ${record.ownerName} will be told.`}
-      confirmLabel="Leave"
+      dialog={{
+        title: `Leave ${record.name}’s circle?`,
+        message: `You will no longer be able to open this record, even in an emergency. ${record.ownerName} will be told.`,
+        confirmLabel: 'Leave',
+      }}
       onConfirm={handleLeave}
     />
   );

@@ -17,7 +17,6 @@ export function MemberEmailField({ form }: MemberEmailFieldProps): ReactNode {
       inputMode="email"
       autoCapitalize="none"
       autoComplete="off"
-      autoCorrect={false}
     />
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 
 interface PromptCardProps {
@@ -17,12 +16,7 @@ interface PromptCardProps {
 export function PromptCard({ icon, title, message, children }: PromptCardProps): ReactNode {
   return (
     <Card>
-      <Row>
-        <IconTile icon={icon} tone="tertiary" size={48} />
-        <AppText variant="cardTitle" isHeading>
-          {title}
-        </AppText>
-      </Row>
+      <CardHeading icon={icon} tone="tertiary" title={title} />
       <AppText variant="secondary">{message}</AppText>
       <Stack gap="xxs">{children}</Stack>
     </Card>

@@ -1,16 +1,16 @@
 import type { ScopeAccess } from '@kinrelay/shared/members/scopeAccess';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/theme/metrics';
-import { useAppTheme } from '@/theme/useAppTheme';
+import { useTextScale } from '@/theme/useTextScale';
 
 /** With less room for the label, as at large text sizes, the edit toggle wraps below it. */
-const MIN_LABEL_WIDTH_EM = 10;
+const MIN_LABEL_WIDTH = 160;
 
 interface ScopeAccessRowProps {
   label: string;
@@ -25,9 +25,7 @@ export function ScopeAccessRow({
   canGrantWrite,
   onChange,
 }: ScopeAccessRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const { typography } = useAppTheme();
-  const minLabelWidth = MIN_LABEL_WIDTH_EM * typography.body.fontSize * fontScale;
+  const minLabelWidth = MIN_LABEL_WIDTH * useTextScale();
   const canWrite = access === 'write';
   return (
     <Row gap="xxs" isWrapping>

@@ -5,13 +5,13 @@ import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { revokeMember } from '@/services/api/endpoints/members';
 import { syncRecord } from '@/store/syncRecords';
-import { EndMembershipButton } from '../components/EndMembershipButton';
 import { MemberAccessFields } from '../components/MemberAccessFields';
 import { MemberFormFooter } from '../components/MemberFormFooter';
 import { MemberRow } from '../components/MemberRow';
@@ -71,11 +71,13 @@ function EditMemberForm({ record, member }: EditMemberFormProps): ReactNode {
       </RowCard>
       {isInvited && <ResendInvitationButton recordId={record.id} memberId={member.id} />}
       <MemberAccessFields form={form} />
-      <EndMembershipButton
+      <ConfirmButton
         label={isInvited ? 'Withdraw the invitation' : 'Remove from the circle'}
-        title={`Remove ${getMemberName(member)}?`}
-        message={describeRemoval(record, member)}
-        confirmLabel="Remove"
+        dialog={{
+          title: `Remove ${getMemberName(member)}?`,
+          message: describeRemoval(record, member),
+          confirmLabel: 'Remove',
+        }}
         onConfirm={handleRevoke}
       />
     </Screen>

@@ -23,7 +23,7 @@ export function InboxBellButton(): ReactNode {
       <Icon name="bell-outline" color="onSurface" size={26} />
       {unreadCount > 0 && (
         <View aria-hidden style={[styles.badge, { backgroundColor: colors.secondary }]}>
-          <AppText variant="caption" color="onPrimary" isCentered maxFontSizeMultiplier={1.2}>
+          <AppText variant="caption" color="onPrimary" isCentered maxScale={1.2}>
             {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
           </AppText>
         </View>

@@ -15,7 +15,7 @@ import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
 import type { Tone } from '@/theme/colors';
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { listReadableFields } from '../listReadableFields';
 import { FieldValueList } from './FieldValueList';
 import { LastChangeLink } from './LastChangeLink';

@@ -8,8 +8,8 @@ import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { RecordPhoto } from '@/features/documents/components/RecordPhoto';
 import { getServices } from '@/services/Services';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { getRecordStatus } from '../getRecordStatus';
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 
 function formatDetails({ forms, timeZone }: RecordSnapshot): string {
   const { preferredName, dob } = forms.identity?.fields ?? {};

@@ -83,7 +83,6 @@ export function RecordSearchScreen({ route }: StaticScreenProps<{ recordId: stri
               value={query}
               onChangeText={setQuery}
               autoFocus
-              autoCorrect={false}
               autoCapitalize="none"
               returnKeyType="search"
             />

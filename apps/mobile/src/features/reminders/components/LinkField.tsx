@@ -45,12 +45,7 @@ export function LinkField({ record, value, error, onChange }: LinkFieldProps): R
         onClear={() => onChange({ scope: null, linkedId: null })}
       />
       <Dialog isOpen={isOpen} title="Link to" onClose={() => setIsOpen(false)}>
-        <TextField
-          label="Search"
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-        />
+        <TextField label="Search" value={searchText} onChangeText={setSearchText} />
         {options.length === 0 ? (
           <AppText variant="secondary">Nothing matches. Try fewer letters.</AppText>
         ) : (

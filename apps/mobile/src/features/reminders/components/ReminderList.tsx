@@ -1,7 +1,6 @@
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { canCreateReminders } from '@kinrelay/shared/reminders/reminderPermissions';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Notice } from '@/components/ui/Notice';
@@ -42,14 +41,12 @@ export function ReminderList({
   const footer = (
     <>
       {confirmation && (
-        <ScrollView style={styles.confirmation}>
-          <Notice
-            tone="success"
-            message={confirmation.message}
-            action={{ label: 'Undo', onPress: confirmation.undoCompletion }}
-            onDismiss={completion.dismissConfirmation}
-          />
-        </ScrollView>
+        <Notice
+          tone="success"
+          message={confirmation.message}
+          action={{ label: 'Undo', onPress: confirmation.undoCompletion }}
+          onDismiss={completion.dismissConfirmation}
+        />
       )}
       {editableRecords.length > 0 && <AddReminderButton records={editableRecords} />}
     </>
@@ -81,8 +78,3 @@ export function ReminderList({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Large text or a long title must not push the list off the screen.
-  confirmation: { maxHeight: 160 },
-});

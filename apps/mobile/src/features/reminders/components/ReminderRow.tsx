@@ -47,7 +47,7 @@ export function ReminderRow({
         <Touchable
           label={`${done ? 'Mark not done' : 'Mark done'}: ${title}`}
           disabled={isToggleDisabled}
-          onPress={() => onToggle()}
+          onPress={onToggle}
           style={styles.toggle}
         >
           <Icon name={done ? 'check-circle' : 'circle-outline'} color="primary" size={28} />

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { RecordPhoto } from '@/features/documents/components/RecordPhoto';
 import { shareRecordArchive, shareSensitiveValues } from '../shareExports';
 
@@ -21,12 +21,7 @@ export function RecordExportCard({ record }: RecordExportCardProps): ReactNode {
   const hasPendingDocument = record.documents.some((document) => document.scanState === 'pending');
   return (
     <Card>
-      <Row>
-        <RecordPhoto record={record} size={48} />
-        <AppText variant="barTitle" isHeading>
-          {record.name}
-        </AppText>
-      </Row>
+      <CardHeading leading={<RecordPhoto record={record} />} title={record.name} />
       {hasPendingDocument && (
         <Notice
           tone="info"

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import {
   deleteDraft,
   listChangedKeys,
@@ -7,7 +8,6 @@ import {
   useDraftStore,
   type ItemTarget,
 } from '../../store/useDraftStore';
-import { HeaderButton } from '../HeaderButton';
 
 interface DiscardDraftButtonProps {
   target: ItemTarget;

@@ -107,11 +107,10 @@ export function ScalarField({ editor, fieldKey, declaration, row }: ScalarFieldP
           ) : null}
         </View>
       );
-    // Autocorrect is off because it rewrites medication names and doses.
     case 'text':
-      return <TextField {...inputProps} autoCorrect={false} />;
+      return <TextField {...inputProps} />;
     case 'longText':
-      return <TextField {...inputProps} autoCorrect={false} spellCheck multiline />;
+      return <TextField {...inputProps} multiline />;
   }
 }
 

@@ -47,7 +47,7 @@ export function TimeZoneField({ value, ...fieldProps }: TimeZoneFieldProps): Rea
       value={value}
       valueText={formatTimeZone(value ?? '')}
     >
-      <TextField label="Search by city" value={query} onChangeText={setQuery} autoCorrect={false} />
+      <TextField label="Search by city" value={query} onChangeText={setQuery} />
       {options.length === 0 && (
         <AppText color="onSurfaceVariant">No match. Try the nearest large city.</AppText>
       )}

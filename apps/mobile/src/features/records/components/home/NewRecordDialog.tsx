@@ -61,7 +61,6 @@ export function NewRecordDialog({ isOpen, onClose }: NewRecordDialogProps): Reac
         onSubmitEditing={handleSubmit}
         autoFocus
         autoCapitalize="words"
-        autoCorrect={false}
         returnKeyType="done"
       />
       <ErrorNotice error={creation.error} />

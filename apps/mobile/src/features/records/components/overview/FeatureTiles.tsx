@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/useAppTheme';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 
 function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return count === 0 ? `No ${plural} yet` : `${count} ${count === 1 ? singular : plural}`;

@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/theme/metrics';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 
 interface ReadinessCardProps {
   record: RecordSnapshot;

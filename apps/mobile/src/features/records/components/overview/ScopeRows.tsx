@@ -22,7 +22,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { useUnfinishedDrafts } from '../../hooks/useUnfinishedDrafts';
 import { SCOPE_ICONS } from '../../scopeIcons';
 
@@ -76,7 +76,7 @@ export function ScopeRows({ record, title, scopes }: ScopeRowsProps): ReactNode 
           return (
             <ListRow
               key={scope}
-              icon={isNarrowLayout ? undefined : SCOPE_ICONS[scope]}
+              icon={SCOPE_ICONS[scope]}
               title={SCOPE_LABELS[scope]}
               description={summary || text}
               accessibilityLabel={[

@@ -1,24 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useState, type ReactNode } from 'react';
+import { Button, type ButtonProps } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
 
-interface ConfirmedActionButtonProps extends Pick<
-  ComponentProps<typeof Button>,
-  'label' | 'accessibilityLabel' | 'variant' | 'isCompact'
-> {
+interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress'> {
   dialog: { title: string; message: string; confirmLabel: string };
-  onConfirm: () => Promise<void>;
+  onConfirm: () => unknown;
 }
 
 /** A destructive action that asks first and shows its failure in the dialog. */
-export function ConfirmedActionButton({
+export function ConfirmButton({
   dialog,
   onConfirm,
   ...buttonProps
-}: ConfirmedActionButtonProps): ReactNode {
+}: ConfirmButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const action = useMutation({ mutationFn: () => onConfirm(), onSuccess: () => setIsOpen(false) });
+  const action = useMutation({
+    mutationFn: async () => onConfirm(),
+    onSuccess: () => setIsOpen(false),
+  });
 
   function handleOpen(): void {
     action.reset();
@@ -27,7 +27,7 @@ export function ConfirmedActionButton({
 
   return (
     <>
-      <Button {...buttonProps} tone="error" onPress={handleOpen} />
+      <Button variant="text" tone="error" {...buttonProps} onPress={handleOpen} />
       <ConfirmDialog
         {...dialog}
         isOpen={isOpen}

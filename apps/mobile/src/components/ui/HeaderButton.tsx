@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import type { IconName } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
 
 interface HeaderButtonProps {
   label: string;
