@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@kinrelay/shared/common/dates';
 import { expect } from '@playwright/test';
-import { signIn, signUp } from './support/accounts';
+import { createAccount, signIn, signUp } from './support/accounts';
 import { acceptInvitation, sendInvitation, waitForKeyDelivery } from './support/circle';
+import { armCheckInRule, waitForWindowStart } from './support/handoff';
 import { test } from './support/test';
 import { fillWizardEssentials, MEDICAID_NUMBER } from './support/wizard';
 
