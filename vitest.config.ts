@@ -31,6 +31,16 @@ export default defineConfig({
           include: ['apps/server/src/**/*.service.test.ts'],
         },
       },
+      {
+        test: {
+          name: 'faults',
+          include: ['apps/server/test/faults/*.test.ts'],
+          // One file's processes can open 70 of PostgreSQL's default 100 connections.
+          fileParallelism: false,
+          testTimeout: 300_000,
+          hookTimeout: 600_000,
+        },
+      },
     ],
   },
 });

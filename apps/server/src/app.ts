@@ -65,6 +65,8 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
     // A generated HEAD route would run a download handler, and audit it, without sending the file.
     exposeHeadRoutes: false,
     frameworkErrors: handleError,
+    // Fastify's own 503 has no error `code`, and the database stays open until requests finish.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -74,6 +76,10 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
   });
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
+  });
+  // Otherwise a connection that is busy at shutdown delays the exit by the keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
   });
 
   await app.register(helmet);

@@ -16,10 +16,13 @@ async function runServer(): Promise<void> {
   const shutdown = new AbortController();
   const jobs =
     config.PROCESS_ROLE === 'api' ? null : runJobsUntilAborted(dependencies, shutdown.signal);
+  // The listeners stay, because a signal arrives twice when npm forwards one sent to its group.
+  process.on('SIGINT', () => shutdown.abort());
+  process.on('SIGTERM', () => shutdown.abort());
   dependencies.logger.info({ processRole: config.PROCESS_ROLE }, 'Started');
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  shutdown.abort();
+  await once(shutdown.signal, 'abort');
+  dependencies.logger.info('Stopping');
   await Promise.all([app?.close(), jobs]);
   await closeDependencies(dependencies);
 }

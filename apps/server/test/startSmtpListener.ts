@@ -8,6 +8,12 @@ export async function startSmtpListener() {
   /** Maps an address to the SMTP code that refuses it: 4xx is temporary and 5xx is permanent. */
   const refusalCodes = new Map();
 
+  async function recordMessage(stream, to) {
+    const { subject, text, html, replyTo } = await simpleParser(stream);
+    const code = /^\d{6}$/m.exec(text)?.[0];
+    messages.push({ to, subject, text, html, code, replyTo: replyTo?.text });
+  }
+
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
@@ -16,18 +22,9 @@ export async function startSmtpListener() {
       const responseCode = refusalCodes.get(address);
       callback(responseCode && Object.assign(new Error('Recipient refused'), { responseCode }));
     },
-    async onData(stream, { envelope }, callback) {
-      const { subject, text, html, replyTo } = await simpleParser(stream);
-      const code = /^\d{6}$/m.exec(text)?.[0];
-      messages.push({
-        to: envelope.rcptTo[0].address,
-        subject,
-        text,
-        html,
-        code,
-        replyTo: replyTo?.text,
-      });
-      callback();
+    onData(stream, { envelope }, callback) {
+      // The stream fails when its client disconnects mid-message.
+      recordMessage(stream, envelope.rcptTo[0].address).then(() => callback(), callback);
     },
   });
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');

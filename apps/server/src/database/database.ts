@@ -6,6 +6,9 @@ import { Pool, type PoolClient } from 'pg';
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
+/** Longer than the SMTP timeouts, which elapse inside a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 180_000;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -17,6 +20,11 @@ export function createDatabase(databaseUrl: string, logger: FastifyBaseLogger): 
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A host that loses power closes no socket. Without these, a query to such a database never
+    // returns, and the record locks of such a client are held for hours.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
 
   // A dropped connection emits `error`, which ends the process unless it has a listener.

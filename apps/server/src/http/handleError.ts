@@ -4,9 +4,11 @@ import {
   BadRequestError,
   HttpError,
   PayloadTooLargeError,
+  ServiceUnavailableError,
   TooManyRequestsError,
   ValidationError,
 } from './errors';
+import { isOutageError } from './isOutageError';
 
 function toHttpError(error: FastifyError): HttpError | null {
   const [issue] = error.validation ?? [];
@@ -24,6 +26,9 @@ function toHttpError(error: FastifyError): HttpError | null {
   if (error.statusCode && error.statusCode < 500) {
     return new BadRequestError('request_malformed', `Request rejected with ${error.code}`);
   }
+  if (isOutageError(error)) {
+    return new ServiceUnavailableError('service_unavailable', 'A dependency is unavailable');
+  }
   return null;
 }
 
@@ -33,7 +38,7 @@ export function handleError(
   reply: FastifyReply
 ): void {
   const httpError = error instanceof HttpError ? error : toHttpError(error);
-  if (!httpError) {
+  if (!httpError || isOutageError(error)) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   }
   const body: ErrorResponse = {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@kinrelay/shared/common/dates';
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@kinrelay/shared/common/dates';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterEach, describe, expect, it, vi } from 'vitest';
@@ -9,6 +9,7 @@ import { EICAR_TEST_STRING } from '../../../dev/FakeVirusScanner';
 import { createTestServer } from '../../../test/createTestServer';
 import {
   buildPdfOfSize,
+  buildUploadForm,
   createTestImage,
   listStoredFileKeys,
   listVisibleDocuments,
@@ -252,6 +253,20 @@ describe('orphaned files', () => {
     vi.spyOn(server.fileStorage, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
     await server.runJobs();
 
+    await server.runJobs();
+
+    expect(await listStoredFileKeys(server)).not.toContain(fileKey);
+  });
+
+  it('deletes a file that storage completes after reporting a failed write', async () => {
+    const { owner, recordId } = await createOwnerFixture(server);
+    const writeFile = vi.spyOn(server.fileStorage, 'writeFile');
+    writeFile.mockRejectedValueOnce(new Error('socket hang up'));
+    await owner.post('/documents', buildUploadForm(recordId));
+    const [fileKey] = writeFile.mock.lastCall;
+    await server.fileStorage.writeFile(fileKey, Readable.from(['ciphertext']));
+
+    await server.advanceClock(DAY_MS);
     await server.runJobs();
 
     expect(await listStoredFileKeys(server)).not.toContain(fileKey);

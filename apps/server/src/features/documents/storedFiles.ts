@@ -69,9 +69,10 @@ export async function withStoredFile<Result>(
       yield chunk;
     }
   }
+  const ciphertext = encryptFile(encryptionKey, countBytes());
+  // A failed write keeps its reservation, because a store may complete it after the connection drops.
+  await fileStorage.writeFile(file.fileKey, Readable.from(ciphertext, { objectMode: false }));
   try {
-    const ciphertext = encryptFile(encryptionKey, countBytes());
-    await fileStorage.writeFile(file.fileKey, Readable.from(ciphertext, { objectMode: false }));
     return await operation(file);
   } finally {
     await deleteOrphanedFile(dependencies, file.fileKey);

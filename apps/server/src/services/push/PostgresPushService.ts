@@ -9,7 +9,6 @@ const BATCH_DELAY_MS = 100;
 /** Keeps a batch under PostgreSQL's payload limit of 8,000 bytes. */
 const MAX_BATCH_EVENT_COUNT = 50;
 const RECONNECT_DELAY_MS = 1000;
-const KEEP_ALIVE_DELAY_MS = 30_000;
 
 export class PostgresPushService implements PushService {
   private readonly listeners = new Set<PushListener>();
@@ -65,11 +64,7 @@ export class PostgresPushService implements PushService {
   }
 
   private async listenUntilDisconnected(signal: AbortSignal): Promise<void> {
-    const client = new Client({
-      ...this.pool.options,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    });
+    const client = new Client(this.pool.options);
     const logError = (error: unknown): void => {
       if (!signal.aborted) {
         this.logger.warn({ err: error }, 'LISTEN connection failed');
