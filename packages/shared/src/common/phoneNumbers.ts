@@ -1,4 +1,6 @@
-const NUMBER_PATTERN = /(\+?\(?\d[\d\s().\-‐-―]*)(?:,?\s*(?:extension|ext\.?|x|#)\s*(\d+))?/i;
+// A phone's keypad has no letters. Its pause and wait keys type "," and ";" before an extension.
+const NUMBER_PATTERN =
+  /(\+?\(?\d[\d\s().\-‐-―]*)(?:(?:,?\s*(?:extension|ext\.?|x|#)\s*|[,;]+(?=\d{1,6}$))(\d+))?/i;
 
 /** Returns a `tel:` URL for the first number in `phone`. A comma pauses before the extension. */
 export function getDialUrl(phone: string): string | null {
