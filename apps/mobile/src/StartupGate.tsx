@@ -12,15 +12,23 @@ interface StartupGateProps {
   children: ReactNode;
 }
 
+// Android can recreate the activity, and with it this component, while the stores stay in memory.
+let startedServices: Services | undefined;
+
 /** Continues the launch screen until the stored state is loaded. */
 export function StartupGate({ services, children }: StartupGateProps): ReactNode {
   const { colors } = useAppTheme();
-  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>(
+    services === startedServices ? 'ready' : 'starting'
+  );
 
   useEffect(() => {
     if (status === 'starting') {
       startApp(services).then(
-        () => setStatus('ready'),
+        () => {
+          startedServices = services;
+          setStatus('ready');
+        },
         () => setStatus('failed')
       );
     }

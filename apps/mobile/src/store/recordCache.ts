@@ -7,16 +7,23 @@ import {
 import { getSessionToken } from '@/services/api/apiClient';
 import type { TaggedSnapshot } from '@/services/api/endpoints/sync';
 import {
+  listEncryptedNames,
   readEncryptedJson,
   removeEncryptedJson,
   writeEncryptedJson,
 } from '@/services/encryptedStorage/encryptedStorage';
+import { removeExportFiles } from '@/services/exportFiles';
 import { getRecordFilesDirectory } from '@/services/fileCache/cachePaths';
 import { getServices } from '@/services/Services';
 import { clearStorageError, trackStorageWrite, useStorageErrorStore } from './createStores';
 import { queryClient } from './queryClient';
 import { getQueuedEdits, saveQueuedEdits } from './useEditQueueStore';
-import { findSnapshot, useRecordCacheStore, useRecordIndexStore } from './useRecordCacheStore';
+import {
+  findSnapshot,
+  listCachedRecordIds,
+  useRecordCacheStore,
+  useRecordIndexStore,
+} from './useRecordCacheStore';
 
 const RECORDS_DIRECTORY = 'records';
 
@@ -57,7 +64,7 @@ export function rewriteUnsavedSnapshots(): void {
 }
 
 /** An unreadable file is skipped: the other records still open, and the next sync replaces it. */
-export async function loadSnapshot(recordId: string): Promise<void> {
+async function loadSnapshot(recordId: string): Promise<void> {
   const file = await readEncryptedJson<TaggedSnapshot>(getFileName(recordId)).catch(() => null);
   if (file) {
     publishSnapshot(file);
@@ -78,6 +85,7 @@ async function removeDerivedData(recordId: string, snapshot: RecordSnapshot | nu
     redactInaccessibleEdits(getQueuedEdits(), recordId, snapshot?.permissions ?? null)
   );
   await getServices().fileCache.removePath(getRecordFilesDirectory(recordId));
+  await removeExportFiles();
 }
 
 export async function saveSnapshot(file: TaggedSnapshot): Promise<void> {
@@ -116,6 +124,14 @@ export async function removeEndedRecords(): Promise<void> {
     .getState()
     .snapshots.filter(({ permissions }) => hasAccessEnded(permissions, now));
   await Promise.all(endedSnapshots.map(({ id }) => removeCachedRecord(id)));
+}
+
+/** Runs at start-up, after the stores are hydrated: reads the cached records from disk. */
+export async function loadRecordCache(): Promise<void> {
+  // The directory is listed too, because the index is empty after its own file was damaged.
+  const fileNames = await listEncryptedNames(RECORDS_DIRECTORY);
+  await Promise.all([...new Set([...listCachedRecordIds(), ...fileNames])].map(loadSnapshot));
+  await removeEndedRecords();
 }
 
 /** For sign-out: removes every cached record and queued edit, and abandons a running sync. */

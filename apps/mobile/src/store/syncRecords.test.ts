@@ -5,12 +5,12 @@ import {
 } from '@kinrelay/shared/test/buildRecordSnapshot';
 import { waitForPendingWrites } from '@/services/encryptedStorage/encryptedStorage';
 import { getRecordFilesDirectory } from '@/services/fileCache/cachePaths';
-import { startApp } from '@/startApp';
 import { buildErrorResponse } from '../../test/fakes/FakeApi';
 import { setServerRecords } from '../../test/recordFixtures';
+import { restartApp } from '../../test/restartApp';
 import { setSignedInUser } from '../../test/sessionFixtures';
 import { setUpDevice } from '../../test/setUpDevice';
-import { resetUserStores, useStorageErrorStore } from './createStores';
+import { useStorageErrorStore } from './createStores';
 import { enqueueEdit } from './enqueueEdit';
 import { clearRecordCache } from './recordCache';
 import { getRecord, getRecords } from './recordSelectors';
@@ -46,17 +46,6 @@ async function syncAsMember(permissions) {
   await syncRecords();
 }
 
-/** Empties the memory, keeps the files as they are, and starts the app. */
-async function restartApp() {
-  await waitForPendingWrites();
-  const files = new Map(device.fileCache.files);
-  resetUserStores();
-  await waitForPendingWrites();
-  device.fileCache.files = files;
-  await startApp(device);
-  setSignedInUser();
-}
-
 async function submitDoseEdit(response) {
   if (response) {
     device.api.setResponse(EDIT_ROUTE, response);
@@ -66,6 +55,7 @@ async function submitDoseEdit(response) {
 }
 
 beforeEach(async () => {
+  await device.credentialStore.setCredential('sessionToken', 'test-token');
   setSignedInUser();
   setServerRecords(device.api, SNAPSHOT);
   await syncRecords();
@@ -76,7 +66,7 @@ describe('the record cache', () => {
     device.connectivity.setOnline(false);
     await submitDoseEdit();
 
-    await restartApp();
+    await restartApp(device);
 
     expect(getDose()).toBe('125 mg');
   });
@@ -116,9 +106,17 @@ describe('the record cache', () => {
     await syncRecords();
     device.fileCache.files.set(`state/records/${RECORD_ID}`, 'damaged');
 
-    await restartApp();
+    await restartApp(device);
 
     expect(getRecords()).toEqual([otherSnapshot]);
+  });
+
+  it('opens the record when a power loss emptied the index file', async () => {
+    device.fileCache.files.set('state/recordIndex', '');
+
+    await restartApp(device);
+
+    expect(getDose()).toBe('100 mg');
   });
 
   it('repeats the writes that failed on a full disk at the next sync', async () => {
@@ -141,7 +139,7 @@ describe('the edit queue', () => {
   it('repeats the Idempotency-Key after a lost response and a restart', async () => {
     await submitDoseEdit();
     const [firstRequest] = device.api.getRequests(EDIT_ROUTE);
-    await restartApp();
+    await restartApp(device);
     device.api.requests = [];
 
     await syncRecords();
@@ -228,6 +226,26 @@ describe('loss of access', () => {
     expect([...device.fileCache.files.keys()].join()).not.toContain(RECORD_ID);
   });
 
+  it('removes exported files when a record is revoked', async () => {
+    device.fileCache.files.set('files/exports/Emergency sheet.pdf', 'sheet');
+    device.api.setResponse(RECORD_ROUTE, buildErrorResponse(404, 'record_not_found'));
+
+    await syncRecords();
+
+    expect(await device.fileCache.listDirectory('files/exports')).toEqual([]);
+  });
+
+  it('removes a revoked record that a damaged index does not list', async () => {
+    device.fileCache.files.set('state/recordIndex', '');
+    await restartApp(device);
+    setServerRecords(device.api);
+    device.api.setResponse(RECORD_ROUTE, buildErrorResponse(404, 'record_not_found'));
+
+    await syncRecords();
+
+    expect(getRecords()).toEqual([]);
+  });
+
   it('removes cached documents when a release is ended', async () => {
     await syncAsMember({ role: 'successor', isReleased: true, grants: ['identity:read'] });
     device.fileCache.files.set(PHOTO_PATH, 'photo');
@@ -241,7 +259,7 @@ describe('loss of access', () => {
     await syncAsMember({ grants: ['medications:read'], endsAt: '2027-03-02T00:00:00.000Z' });
     device.clock.now = () => new Date('2027-03-02T00:00:00Z');
 
-    await restartApp();
+    await restartApp(device);
 
     expect(getRecords()).toEqual([]);
   });
@@ -258,7 +276,7 @@ describe('loss of access', () => {
 it('reports two offline views within five minutes as one, after a restart', async () => {
   enqueueRecordView(RECORD_ID);
   enqueueRecordView(RECORD_ID);
-  await restartApp();
+  await restartApp(device);
   device.api.requests = [];
   device.api.setResponse('POST /record-views', { status: 204 });
 

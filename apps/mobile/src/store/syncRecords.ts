@@ -13,7 +13,7 @@ import {
 import { sendUnreportedViews } from './recordViews';
 import { sendQueuedEdits } from './sendQueuedEdits';
 import { getQueuedEdits, saveQueuedEdits } from './useEditQueueStore';
-import { findSnapshot, useRecordCacheStore, useRecordIndexStore } from './useRecordCacheStore';
+import { findSnapshot, listCachedRecordIds, useRecordCacheStore } from './useRecordCacheStore';
 
 const refreshRunnerByRecordId = new Map<string, () => Promise<void>>();
 
@@ -63,8 +63,7 @@ function refreshRecord(recordId: string): Promise<void> {
 /** A cached record that the list omits is requested too, and its 404 removes it. */
 async function refreshEveryRecord(): Promise<void> {
   const listedIds = await listRecordIds();
-  const cachedIds = Object.keys(useRecordIndexStore.getState().syncedAtByRecordId);
-  const refreshes = [...new Set([...listedIds, ...cachedIds])].map(refreshRecord);
+  const refreshes = [...new Set([...listedIds, ...listCachedRecordIds()])].map(refreshRecord);
   // One failing record is reported only after the others have been refreshed.
   await Promise.allSettled(refreshes);
   await Promise.all(refreshes);

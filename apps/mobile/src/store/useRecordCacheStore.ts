@@ -25,3 +25,10 @@ export function findSnapshot(recordId: string): RecordSnapshot | undefined {
 export const useRecordIndexStore = createPersistedUserStore<{
   syncedAtByRecordId: Record<string, string>;
 }>('recordIndex', { syncedAtByRecordId: {} });
+
+/** Includes a record whose file is unreadable, and one that the index has lost. */
+export function listCachedRecordIds(): string[] {
+  const indexedIds = Object.keys(useRecordIndexStore.getState().syncedAtByRecordId);
+  const loadedIds = useRecordCacheStore.getState().snapshots.map(({ id }) => id);
+  return [...new Set([...indexedIds, ...loadedIds])];
+}

@@ -35,6 +35,10 @@ export class InMemoryFileCache {
     this.files.set(path, `content of ${sourceUri}`);
   }
 
+  removeTemporaryFiles() {
+    return this.removePath('tmp');
+  }
+
   async createUploadPart(path) {
     return this.files.get(path);
   }

@@ -41,6 +41,9 @@ export const browserFileCache: FileCache = {
     await set(path, await response.blob(), store);
   },
 
+  // A browser's file input makes no copy.
+  removeTemporaryFiles: async () => undefined,
+
   async downloadFile({ url, headers, path }) {
     assertOnline();
     const response = await fetch(url, { headers });

@@ -1,11 +1,8 @@
-import { downloadAuditExport } from '@/services/api/endpoints/audit';
-import { getRecordFilesDirectory } from '@/services/fileCache/cachePaths';
-import { getServices } from '@/services/Services';
+import { shareApiFile } from '@/services/exportFiles';
 
-const FILE_NAME = 'activity-log.csv';
-
-export async function shareAuditExport(recordId: string): Promise<void> {
-  const path = `${getRecordFilesDirectory(recordId)}/audit/${FILE_NAME}`;
-  const uri = await downloadAuditExport(recordId, path);
-  await getServices().shareSheet.shareFile({ uri, fileName: FILE_NAME, mime: 'text/csv' });
+export function shareAuditExport(recordId: string): Promise<void> {
+  return shareApiFile(`/records/${recordId}/audit/export`, {
+    fileName: 'activity-log.csv',
+    mime: 'text/csv',
+  });
 }

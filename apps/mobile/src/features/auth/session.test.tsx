@@ -96,6 +96,14 @@ describe('signing out', () => {
     expect(listQueuedEdits()).toEqual([]);
   });
 
+  it('removes a picked file that was never added', async () => {
+    await device.fileCache.writeText('tmp/card.jpg', 'image');
+
+    await signOut();
+
+    expect(await device.fileCache.listDirectory('tmp')).toEqual([]);
+  });
+
   it('removes credentials, files and notifications while offline', async () => {
     await device.credentialStore.setCredential('sessionToken', 'token');
     await device.credentialStore.setCredential('privateKey', PRIVATE_KEY);
@@ -153,5 +161,15 @@ describe('re-verification', () => {
     await pressButton('Use my passkey');
 
     await expect(result).resolves.toBe(true);
+  });
+
+  it('confirms presence only after its dialog has closed', async () => {
+    device.biometrics.authenticateUser.mockResolvedValue('unavailable');
+
+    const result = confirmUserPresence('Export protected numbers');
+    await pressButton('Use my passkey');
+    await result;
+
+    expect(screen.queryByText('Confirm that it is you')).toBeNull();
   });
 });

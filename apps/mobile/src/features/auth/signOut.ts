@@ -20,6 +20,7 @@ export async function clearUserData(): Promise<void> {
     credentialStore.removeCredential('privateKey'),
     clearRecordCache(),
     fileCache.removePath(USER_FILES_DIRECTORY),
+    fileCache.removeTemporaryFiles(),
     localNotifications.cancelAllNotifications(),
     waitForPendingWrites(),
   ]);

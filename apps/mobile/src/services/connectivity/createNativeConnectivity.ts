@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Connectivity } from './Connectivity';
 
 export function createNativeConnectivity(apiUrl: string): Connectivity {
@@ -7,6 +8,12 @@ export function createNativeConnectivity(apiUrl: string): Connectivity {
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.status === 200,
+  });
+  // iOS reports no change that happens while the app is in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') {
+      void NetInfo.refresh();
+    }
   });
   return {
     // `isConnected` is null while unknown. A request is then worth trying.

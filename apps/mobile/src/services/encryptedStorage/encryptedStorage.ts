@@ -1,13 +1,14 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { bytesToUtf8, managedNonce, randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
+import { createTaskQueue } from '../createTaskQueue';
 import { getServices } from '../Services';
 
 const DIRECTORY = 'state';
 const createCipher = managedNonce(xchacha20poly1305);
 
 let storageKey: Uint8Array;
-let writeQueue: Promise<unknown> = Promise.resolve();
+const enqueueWrite = createTaskQueue();
 const waitingWrites = new Map<string, { value: unknown; completion: Promise<void> }>();
 
 /** Loads the storage key from the keychain, or creates it on the first launch. */
@@ -22,20 +23,26 @@ export async function openEncryptedStorage(): Promise<void> {
   }
 }
 
+/**
+ * Returns `null` for a missing file and for a damaged one, which a power loss during a write can
+ * leave. Rejects when the file cannot be read, because a later attempt may succeed.
+ */
 export async function readEncryptedJson<Value>(name: string): Promise<Value | null> {
   const text = await getServices().fileCache.readText(`${DIRECTORY}/${name}`);
   if (text === null) {
     return null;
   }
-  return JSON.parse(
-    bytesToUtf8(createCipher(storageKey, utf8ToBytes(name)).decrypt(base64.decode(text)))
-  );
+  try {
+    return JSON.parse(
+      bytesToUtf8(createCipher(storageKey, utf8ToBytes(name)).decrypt(base64.decode(text)))
+    );
+  } catch {
+    return null;
+  }
 }
 
-function enqueueWrite(write: () => Promise<void>): Promise<void> {
-  const completion = writeQueue.then(write);
-  writeQueue = Promise.allSettled([completion]);
-  return completion;
+export function listEncryptedNames(directoryName: string): Promise<string[]> {
+  return getServices().fileCache.listDirectory(`${DIRECTORY}/${directoryName}`);
 }
 
 /** Writes run one at a time. Of several waiting values for one `name`, only the last is written. */
@@ -57,6 +64,6 @@ export function removeEncryptedJson(name: string): Promise<void> {
   return enqueueWrite(() => getServices().fileCache.removePath(`${DIRECTORY}/${name}`));
 }
 
-export async function waitForPendingWrites(): Promise<void> {
-  await writeQueue;
+export function waitForPendingWrites(): Promise<void> {
+  return enqueueWrite(async () => undefined);
 }

@@ -23,6 +23,8 @@ export interface FileCache {
   removePath(path: string): Promise<void>;
   /** Stores a file that a picker returned. `sourceUri` may no longer exist afterwards. */
   importFile(sourceUri: string, path: string): Promise<void>;
+  /** Removes the copies that pickers made of files that were never imported. */
+  removeTemporaryFiles(): Promise<void>;
   /** Streams to disk. `path` exists only after a complete response with status 200. */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;
   /** Returns a value for `FormData.append` that streams the file. */

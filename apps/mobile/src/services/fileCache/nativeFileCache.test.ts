@@ -1,4 +1,4 @@
-import { downloadFile } from '@dr.pogodin/react-native-fs';
+import { downloadFile, readdir, unlink } from '@dr.pogodin/react-native-fs';
 import { nativeFileCache } from './nativeFileCache';
 
 const mockFiles = new Map();
@@ -21,7 +21,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     exists: async (path) => mockFiles.has(path),
     mkdir: async () => undefined,
     readFile: async (path) => mockFiles.get(path),
-    unlink: async (path) => mockFiles.delete(path),
+    readdir: jest.fn(),
+    unlink: jest.fn(async (path) => mockFiles.delete(path)),
     writeFile: async (path, text) => mockFiles.set(path, text),
   };
 });
@@ -59,6 +60,15 @@ it('leaves a file outside the temporary directory in place', async () => {
   await nativeFileCache.importFile('file:///storage/Download/IEP.pdf', 'upload');
 
   expect(mockFiles.has('/storage/Download/IEP.pdf')).toBe(true);
+});
+
+it('removes a picker’s copy although another temporary entry cannot be removed', async () => {
+  readdir.mockResolvedValue(['com.apple.dyld', 'card.jpg']);
+  unlink.mockRejectedValueOnce(new Error('EPERM'));
+
+  await nativeFileCache.removeTemporaryFiles();
+
+  expect(unlink).toHaveBeenLastCalledWith(expect.stringMatching(/tmp\/+card\.jpg$/));
 });
 
 it('returns an encoded URI for a completed download', async () => {

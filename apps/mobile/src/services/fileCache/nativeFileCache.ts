@@ -117,6 +117,12 @@ export const nativeFileCache: FileCache = {
     await transferFile(sourcePath, absolutePath);
   },
 
+  async removeTemporaryFiles() {
+    const names = await readdir(TemporaryDirectoryPath);
+    // The system keeps entries of its own there, which the app may not be allowed to remove.
+    await Promise.allSettled(names.map((name) => unlink(`${TemporaryDirectoryPath}/${name}`)));
+  },
+
   async downloadFile(request) {
     const absolutePath = getAbsolutePath(request.path);
     const toFile = `${absolutePath}.partial`;

@@ -9,6 +9,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Linking } from 'react-native';
+import { createTaskQueue } from '../createTaskQueue';
 import type {
   LocalNotification,
   LocalNotifications,
@@ -28,7 +29,6 @@ const MIN_TRIGGER_DELAY_MS = 1000;
 const pressListeners = new Set<(linkPath: string) => void>();
 let undeliveredLinkPath: string | undefined;
 let lastPressedId: string | undefined;
-let latestScheduleChange: Promise<unknown> = Promise.resolve();
 
 /** A cold start reports its press twice: as the initial notification and as an event. */
 function reportPress({ id, data }: Notification): void {
@@ -80,11 +80,7 @@ function toNotifeeNotification({ id, title, body, linkPath }: LocalNotification)
 }
 
 /** Runs changes in order, so that one under way cannot schedule anything after a sign-out. */
-function queueScheduleChange(applyChange: () => Promise<void>): Promise<void> {
-  const change = latestScheduleChange.then(applyChange, applyChange);
-  latestScheduleChange = change;
-  return change;
-}
+const queueScheduleChange = createTaskQueue();
 
 async function replaceTriggers(notifications: ScheduledNotification[]): Promise<void> {
   // Only obsolete triggers are cancelled, so an app that is closed midway keeps its check-in prompt.

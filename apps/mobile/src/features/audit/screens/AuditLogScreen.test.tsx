@@ -96,7 +96,7 @@ it('shares the exported CSV file', async () => {
 
   await waitFor(() =>
     expect(device.shareSheet.shareFile).toHaveBeenCalledWith({
-      uri: 'file:///files/records/record-1/audit/activity-log.csv',
+      uri: 'file:///files/exports/activity-log.csv',
       fileName: 'activity-log.csv',
       mime: 'text/csv',
     })

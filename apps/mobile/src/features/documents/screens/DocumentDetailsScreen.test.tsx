@@ -4,11 +4,13 @@ import {
 } from '@kinrelay/shared/test/buildRecordSnapshot';
 import { buildDocument } from '@kinrelay/shared/test/documentBuilders';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { reloadStoreFromDisk } from '../../../../test/formActions';
 import { listQueuedEdits, setCachedRecords } from '../../../../test/recordFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { setSignedInUser } from '../../../../test/sessionFixtures';
 import { setUpDevice } from '../../../../test/setUpDevice';
 import { listKeptDocuments } from '../store/documentCache';
+import { useDocumentDraftStore } from '../store/useDocumentDraftStore';
 import { DocumentDetailsScreen } from './DocumentDetailsScreen';
 
 const DOCUMENT = buildDocument({ sectionKey: 'diet' });
@@ -32,6 +34,17 @@ it('queues a rename with the title that it started from', () => {
   const [{ fields, baseFields }] = listQueuedEdits();
   expect(fields).toEqual({ title: 'Swallow study' });
   expect(baseFields.title).toBe('Neurology report');
+});
+
+it('keeps a typed name after the app is killed', async () => {
+  renderDetails();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Swallow study');
+  screen.unmount();
+
+  await reloadStoreFromDisk(useDocumentDraftStore);
+  renderDetails();
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Swallow study');
 });
 
 it('queues a move to another part of the record', async () => {

@@ -13,8 +13,10 @@ import {
   type QueuedUpload,
 } from '@/store/useUploadQueueStore';
 
+const UPLOADS_DIRECTORY = `${USER_FILES_DIRECTORY}/uploads`;
+
 function getUploadDirectory(uploadId: string): string {
-  return `${USER_FILES_DIRECTORY}/uploads/${uploadId}`;
+  return `${UPLOADS_DIRECTORY}/${uploadId}`;
 }
 
 export function getUploadPath({ id, metadata }: Omit<QueuedUpload, 'status'>): string {
@@ -69,4 +71,11 @@ export async function removeObsoleteUploads(): Promise<void> {
       .filter(isUploadObsolete)
       .map(({ id }) => removeUpload(id))
   );
+}
+
+/** For start-up only, because `enqueueUpload` stores a file before its queue entry. */
+export async function removeUnqueuedUploadFiles(): Promise<void> {
+  const queuedIds = getQueuedUploads().map(({ id }) => id);
+  const storedIds = await getServices().fileCache.listDirectory(UPLOADS_DIRECTORY);
+  await Promise.all(storedIds.filter((id) => !queuedIds.includes(id)).map(removeUpload));
 }

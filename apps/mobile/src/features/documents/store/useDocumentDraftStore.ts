@@ -3,7 +3,7 @@ import type {
   UpdateDocumentRequest,
 } from '@kinrelay/shared/documents/documentSchemas';
 import type { PickedFile } from '@/services/documentPicker/DocumentPicker';
-import { createUserStore } from '@/store/createStores';
+import { createPersistedUserStore, createUserStore } from '@/store/createStores';
 
 export interface TitledFile extends PickedFile {
   title: string;
@@ -21,6 +21,6 @@ export interface UploadDraft {
 export const useUploadDraftStore = createUserStore<Record<string, UploadDraft | undefined>>({});
 
 /** By document id. */
-export const useDocumentDraftStore = createUserStore<
+export const useDocumentDraftStore = createPersistedUserStore<
   Record<string, UpdateDocumentRequest | undefined>
->({});
+>('documentDrafts', {});

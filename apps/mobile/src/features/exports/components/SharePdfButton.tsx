@@ -1,12 +1,9 @@
-import { sanitizeFileName } from '@kinrelay/shared/documents/fileNames';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { downloadApiFile } from '@/services/api/downloadApiFile';
-import { getRecordFilesDirectory } from '@/services/fileCache/cachePaths';
-import { getServices } from '@/services/Services';
+import { shareApiFile } from '@/services/exportFiles';
 import { sendQueuedEdits } from '@/store/sendQueuedEdits';
 
 interface SharePdfButtonProps {
@@ -20,12 +17,10 @@ interface SharePdfButtonProps {
 async function sharePdf({ record, title, documentPath }: SharePdfButtonProps): Promise<void> {
   // The server writes the PDF, so it needs the edits that the screen already shows.
   await sendQueuedEdits();
-  const fileName = sanitizeFileName(`${title} for ${record.name}.pdf`);
-  const uri = await downloadApiFile(
-    `/records/${record.id}/${documentPath}/pdf`,
-    `${getRecordFilesDirectory(record.id)}/printed/${fileName}`
-  );
-  await getServices().shareSheet.shareFile({ uri, fileName, mime: 'application/pdf' });
+  await shareApiFile(`/records/${record.id}/${documentPath}/pdf`, {
+    fileName: `${title} for ${record.name}.pdf`,
+    mime: 'application/pdf',
+  });
 }
 
 export function SharePdfButton(props: SharePdfButtonProps): ReactNode {

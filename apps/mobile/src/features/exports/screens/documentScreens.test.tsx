@@ -3,10 +3,11 @@ import {
   buildMemberPermissions,
   buildRecordSnapshot,
 } from '@kinrelay/shared/test/buildRecordSnapshot';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { setCachedRecords } from '../../../../test/recordFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
+import { setAppState } from '../../../../test/setAppState';
 import { setUpDevice } from '../../../../test/setUpDevice';
 import { EmergencySheetScreen } from './EmergencySheetScreen';
 import { LetterOfIntentScreen } from './LetterOfIntentScreen';
@@ -115,7 +116,7 @@ describe('StartHereScreen', () => {
     renderRecordScreen(StartHereScreen);
     setTime('2027-03-11T06:00:00Z');
 
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+    setAppState('active');
 
     expect(screen.getByText('25 mg · 8 PM only')).toBeOnTheScreen();
   });

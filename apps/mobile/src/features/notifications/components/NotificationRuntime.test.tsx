@@ -12,6 +12,7 @@ import { useSessionStore } from '@/store/useSessionStore';
 import { setCachedRecords, setServerRecords } from '../../../../test/recordFixtures';
 import { renderNavigator } from '../../../../test/renderNavigator';
 import { setSignedInUser } from '../../../../test/sessionFixtures';
+import { setAppState } from '../../../../test/setAppState';
 import { setUpDevice } from '../../../../test/setUpDevice';
 import { InboxBellButton } from './InboxBellButton';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
@@ -48,10 +49,6 @@ const emitEvent = (event) => act(async () => device.pushService.emitEvent(event)
 const getScheduled = () => device.localNotifications.scheduledNotifications;
 const listFireTimes = () => getScheduled().map(({ fireAt }) => fireAt.toISOString());
 const cacheReminders = (...reminders) => setCachedRecords(buildRecordSnapshot({ reminders }));
-
-function setAppState(state) {
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
-}
 
 describe('connection', () => {
   it.each([

@@ -3,6 +3,7 @@ import { getFieldChanges, isSameFieldValue } from '@kinrelay/shared/records/fiel
 import type { FieldValues } from '@kinrelay/shared/records/fieldDeclarations';
 import { listInvalidKeys, validateFields } from '@kinrelay/shared/records/validateFields';
 import isEqual from 'fast-deep-equal';
+import { createTaskQueue } from '@/services/createTaskQueue';
 import { enqueueEdit } from '@/store/enqueueEdit';
 import { getRecord } from '@/store/recordSelectors';
 import {
@@ -14,7 +15,7 @@ import {
   type FormTarget,
 } from './useDraftStore';
 
-let lastPublication: Promise<unknown> = Promise.resolve();
+const enqueuePublication = createTaskQueue();
 
 /** Removes the published fields from the draft. One edited since then gets a new base value. */
 function rebaseDraft(target: FormTarget, publishedFields: FieldValues): void {
@@ -69,7 +70,5 @@ async function publishValidFields(target: FormTarget): Promise<void> {
  * Calls run one at a time, because each edit is based on the values of the previous one.
  */
 export function publishFormDraft(target: FormTarget): Promise<void> {
-  const publication = lastPublication.then(() => publishValidFields(target));
-  lastPublication = Promise.allSettled([publication]);
-  return publication;
+  return enqueuePublication(() => publishValidFields(target));
 }

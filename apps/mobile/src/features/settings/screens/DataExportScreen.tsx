@@ -3,9 +3,9 @@ import { useEffect, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { removeExportFiles } from '@/services/exportFiles';
 import { useRecords } from '@/store/recordSelectors';
 import { RecordExportCard } from '../components/RecordExportCard';
-import { removeExportFiles } from '../shareExports';
 
 export function DataExportScreen(): ReactNode {
   const records = useRecords().filter((record) => canReadWholeRecord(record.permissions));
