@@ -44,7 +44,7 @@ test('check 6: a missed check-in turns pending, then releases after 48 hours', a
   await waitForWindowStart(server);
   await server.advanceClock(48 * HOUR_MS);
 
-  await expectEmail(server, successor, "You can now read Daniel Alvarez's record");
+  await expectEmail(server, successor, 'You can now read Daniel Alvarez’s record');
   await expectMedicationsReadable(successorPhone, recordId);
 });
 
@@ -91,12 +91,12 @@ test('scheduled rule releases at releaseAt', async ({ server, openPhone }) => {
 
   await server.advanceClock(new Date(releaseAt) - server.clock.now() - HOUR_MS);
 
-  await expectEmail(server, owner, "Sofia Alvarez gets access to Daniel Alvarez's record soon");
+  await expectEmail(server, owner, 'Sofia Alvarez gets access to Daniel Alvarez’s record soon');
   expect(await isReleased()).toBe(false);
 
   await server.advanceClock(HOUR_MS);
 
-  await expectEmail(server, owner, "Sofia Alvarez can now read Daniel Alvarez's record");
+  await expectEmail(server, owner, 'Sofia Alvarez can now read Daniel Alvarez’s record');
   await expectMedicationsReadable(await openPhone(successor), recordId);
 });
 
@@ -111,7 +111,7 @@ test('unanswered emergency request releases after 72 hours', async ({ server, op
 
   await server.advanceClock(HOUR_MS);
 
-  await expectEmail(server, successor, "You can now read Daniel Alvarez's record");
+  await expectEmail(server, successor, 'You can now read Daniel Alvarez’s record');
   await expectMedicationsReadable(await openPhone(successor), recordId);
 });
 
@@ -124,7 +124,7 @@ test('check-in and denial succeed on a lapsed plan', async ({ server, openPhone 
   await requestAccess();
   const phone = await openPhone(owner, 'check-in');
 
-  await phone.pressButton("I'm here");
+  await phone.pressButton('I’m here');
   await expect(phone.getVisibleText('You are checked in')).toBeVisible();
   await phone.pressButton('Review request');
   await phone.pressButton('Deny');
@@ -148,7 +148,7 @@ test('released successor takes ownership on a lapsed plan', async ({ server, ope
   await waitForWindowStart(server);
   await server.advanceClock(7 * DAY_MS);
 
-  await expectEmail(server, successor, "You now own Daniel Alvarez's record");
+  await expectEmail(server, successor, 'You now own Daniel Alvarez’s record');
   await phone.openPath('home');
   await expect(phone.getByRole('button', { name: 'Name the next successor' })).toBeVisible();
   await expect

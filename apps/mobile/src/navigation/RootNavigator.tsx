@@ -13,7 +13,7 @@ import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useSessionStore } from '@/store/useSessionStore';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { APP_ROUTES } from './appRoutes';
-import { deferIncomingLinks, LINKING } from './linking';
+import { deferIncomingLinks, LINKING, resetLaunchUrl } from './linking';
 import { SignedInRuntime } from './SignedInRuntime';
 import { TabNavigator } from './TabNavigator';
 
@@ -47,7 +47,8 @@ function SignedOutNavigator(): ReactNode {
   const status = useSessionStore((state) => state.status);
   useEffect(deferIncomingLinks, []);
   return (
-    <NavigationContainer theme={theme}>
+    // Each status starts a new stack, so that its first screen has no back button.
+    <NavigationContainer key={status} theme={theme}>
       <Stack.Navigator screenOptions={screenOptions}>
         {status === 'loadingUser' && (
           <Stack.Screen name="Loading" component={SessionLoadingScreen} />
@@ -87,5 +88,6 @@ export function RootNavigator(): ReactNode {
   const hasAccountData = useSessionStore(
     ({ status }) => status === 'signedIn' || status === 'expired'
   );
+  useEffect(() => resetLaunchUrl, []);
   return hasAccountData ? <SignedInNavigator /> : <SignedOutNavigator />;
 }

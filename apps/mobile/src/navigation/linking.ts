@@ -25,6 +25,11 @@ async function consumeInitialUrl(): Promise<string | null | undefined> {
   return url;
 }
 
+/** Android can start a new activity, with a new link, in a process that is still running. */
+export function resetLaunchUrl(): void {
+  isLaunchUrlConsumed = false;
+}
+
 export const LINKING: LinkingOptions<ReactNavigation.RootParamList> = {
   prefixes: ['kinrelay://'],
   getInitialURL: consumeInitialUrl,

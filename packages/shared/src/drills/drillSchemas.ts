@@ -36,6 +36,10 @@ export const drillSchema = z.object({
 });
 export type Drill = z.infer<typeof drillSchema>;
 
+export function isDrillOpen({ state }: Drill): boolean {
+  return state === 'waiting' || state === 'opened';
+}
+
 export const drillPreviewSchema = z.object({
   /** A duration, so that a wrong clock on the phone cannot extend it. */
   remainingMs: z.int(),

@@ -53,7 +53,7 @@ export function buildDiagnosesSection(source: SectionSource): DocumentSection {
 }
 
 /** Numbers the lines of `text`, unless the family has marked them in its own way. */
-function buildStepsBlock(label: string, text: string): DocumentBlock {
+export function buildStepsBlock(label: string, text: string): DocumentBlock {
   const steps = text
     .split('\n')
     .map((line) => line.trim())

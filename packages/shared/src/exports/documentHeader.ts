@@ -21,7 +21,7 @@ function buildBirthDate({ forms, permissions }: DocumentSource, today: string): 
     : { label, text: NOT_SHARED_TEXT, emphasis: 'missing' };
 }
 
-export function formatReviewDate({ reviewedAt, timeZone }: DocumentSource): string {
+function formatReviewDate({ reviewedAt, timeZone }: DocumentSource): string {
   return reviewedAt
     ? `Last reviewed ${formatDate(getCalendarDate(new Date(reviewedAt), timeZone))}`
     : 'Not reviewed yet';

@@ -24,10 +24,10 @@ export const HANDOFF_AUDIT_SENTENCES = {
   'handoff.tested': ({ actorName, targetLabel }) =>
     `${actorName} tested the hand-off to ${targetLabel}.`,
   'handoff.access_ended': ({ actorName, targetLabel }) =>
-    `${actorName} ended ${targetLabel}'s access to the whole record.`,
+    `${actorName} ended ${targetLabel}’s access to the whole record.`,
   'emergency_request.created': ({ actorName }) => `${actorName} asked for emergency access.`,
   'emergency_request.restarted': ({ targetLabel }) =>
-    `${targetLabel}'s emergency request was passed to the new owner.`,
+    `${targetLabel}’s emergency request was passed to the new owner.`,
   'emergency_request.approved': ({ actorName, targetLabel }) =>
     `${actorName} approved emergency access for ${targetLabel}.`,
   'emergency_request.denied': ({ actorName, targetLabel }) =>
@@ -35,9 +35,9 @@ export const HANDOFF_AUDIT_SENTENCES = {
   'emergency_request.auto_released': ({ targetLabel }) =>
     `${targetLabel} got emergency access after 72 hours with no reply.`,
   'emergency_request.auto_denied': ({ targetLabel }) =>
-    `${targetLabel}'s emergency request was denied after 72 hours with no reply.`,
+    `${targetLabel}’s emergency request was denied after 72 hours with no reply.`,
   'emergency_request.cancelled': ({ targetLabel }) =>
-    `${targetLabel}'s emergency request was withdrawn.`,
+    `${targetLabel}’s emergency request was withdrawn.`,
   'ownership_transfer.allowed': ({ actorName, targetLabel }) =>
     `${actorName} allowed ${targetLabel} to take ownership after a hand-off.`,
   'ownership_transfer.disallowed': ({ actorName, targetLabel }) =>

@@ -51,7 +51,7 @@ export function getRecordWarnings(record: RecordSnapshot, now: Date): RecordWarn
       warnings.push({
         kind: 'successorWithoutKey',
         title: `${name} has no key yet`,
-        message: 'Without it they cannot read member or account numbers.',
+        message: 'Without it they cannot read protected numbers.',
       });
     }
     if (successor.confirmedAt && getAgeDays(successor.confirmedAt) >= MAX_CONFIRMATION_AGE_DAYS) {

@@ -7,7 +7,7 @@ import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { Stack } from './Stack';
 
-export interface CardHeadingProps {
+interface CardHeadingProps {
   title: string;
   message?: string;
   icon?: IconName;

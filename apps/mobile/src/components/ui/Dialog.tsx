@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_BAR_TEXT_SCALE, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/useAppTheme';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useDialogStack } from './useDialogStack';
@@ -25,6 +32,8 @@ export function Dialog({ isOpen, title, onClose, children }: DialogProps): React
   const { colors, cardStyle, isReducedMotion } = useAppTheme();
   const { isMounted, isVisible, handleHidden } = useDialogStack(isOpen);
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isNarrowLayout = useIsNarrowLayout();
   useFocusRestoration(isOpen || isMounted);
   if (!isMounted) {
     return null;
@@ -54,12 +63,18 @@ export function Dialog({ isOpen, title, onClose, children }: DialogProps): React
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       customBackdrop={backdrop}
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.6}
       supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
-      style={{ marginTop, marginBottom: insets.bottom + SPACING.md }}
+      style={{
+        marginHorizontal: isNarrowLayout ? SPACING.xs : SPACING.lg,
+        marginTop,
+        marginBottom: insets.bottom + SPACING.md,
+      }}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -67,7 +82,10 @@ export function Dialog({ isOpen, title, onClose, children }: DialogProps): React
         style={styles.container}
       >
         <View style={[cardStyle, styles.dialog]} onAccessibilityEscape={onClose}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isNarrowLayout && styles.narrowContent]}
+          >
             <View style={styles.header}>
               <AppText
                 variant="dialogTitle"
@@ -94,8 +112,10 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     borderRadius: RADIUS.dialog,
+    overflow: 'hidden',
   },
   content: { padding: SPACING.lg, gap: SPACING.md },
+  narrowContent: { paddingHorizontal: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.xs },
   fill: { flex: 1 },
 });

@@ -40,8 +40,10 @@ export function ListRow({
     <>
       {!isNarrowLayout && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <View style={styles.text}>
-        <AppText variant="cardTitle">{title}</AppText>
-        {description ? <AppText variant="secondary">{description}</AppText> : null}
+        <View>
+          <AppText variant="cardTitle">{title}</AppText>
+          {description ? <AppText variant="secondary">{description}</AppText> : null}
+        </View>
         {children}
       </View>
       {trailing}
@@ -68,5 +70,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: SPACING.xxs },
 });

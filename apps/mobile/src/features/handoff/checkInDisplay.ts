@@ -1,8 +1,16 @@
 import { formatDateTime } from '@kinrelay/shared/common/dates';
 import type { CheckInStatus } from '@kinrelay/shared/handoff/checkInStatus';
-import type { StatusHeadingProps } from './components/StatusHeading';
+import type { IconName } from '@/components/ui/Icon';
+import type { Tone } from '@/theme/colors';
 
-export function getCheckInDisplay({ state, deadline }: CheckInStatus): StatusHeadingProps {
+export interface CheckInDisplay {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+export function getCheckInDisplay({ state, deadline }: CheckInStatus): CheckInDisplay {
   const time = formatDateTime(deadline);
   switch (state) {
     case 'current':

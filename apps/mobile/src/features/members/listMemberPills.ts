@@ -16,11 +16,14 @@ interface MemberPill {
   tone: Tone;
 }
 
-export function listMemberPills(record: RecordSnapshot, member: Member, now: Date): MemberPill[] {
-  const pills: MemberPill[] = [{ label: ROLE_LABELS[member.role], tone: ROLE_TONES[member.role] }];
-  const isReleased = record.handoff.rules.some(
+export function isMemberReleased(record: RecordSnapshot, member: Member): boolean {
+  return record.handoff.rules.some(
     ({ memberId, state }) => memberId === member.id && state === 'released'
   );
+}
+
+export function listMemberPills(record: RecordSnapshot, member: Member, now: Date): MemberPill[] {
+  const pills: MemberPill[] = [{ label: ROLE_LABELS[member.role], tone: ROLE_TONES[member.role] }];
 
   if (member.state === 'invited') {
     pills.push(
@@ -31,8 +34,8 @@ export function listMemberPills(record: RecordSnapshot, member: Member, now: Dat
   } else if (isEntitledToRecordKey(member) && !member.hasRecordKey) {
     pills.push({ label: 'No key yet', tone: 'warning' });
   }
-  if (isReleased) {
-    pills.push({ label: 'Has the whole record', tone: 'secondary' });
+  if (isMemberReleased(record, member)) {
+    pills.push({ label: 'Handed off', tone: 'secondary' });
   } else if (isConfirmationDue(member, now)) {
     pills.push({ label: 'Confirmation due', tone: 'warning' });
   }

@@ -2,7 +2,7 @@ import type { NoticeTemplate, NoticeTemplates } from './noticeTypes';
 
 function createReleaseTemplate(getCause: (ownerName: string) => string): NoticeTemplate {
   return ({ ownerName, recordName }) => ({
-    title: `You can now read ${recordName}'s record`,
+    title: `You can now read ${recordName}’s record`,
     paragraphs: [
       getCause(ownerName),
       'Sign in to Kinrelay on any phone and open “Start here”. It shows what matters today and whom to call.',
@@ -22,14 +22,14 @@ export const SUCCESSOR_NOTICES: NoticeTemplates = {
   }),
   'handoff_rule.rearmed': ({ ownerName, recordName }) => ({
     title: `${ownerName} has responded`,
-    paragraphs: [`The hand-off of ${recordName}'s record has stopped. You do not need to act.`],
+    paragraphs: [`The hand-off of ${recordName}’s record has stopped. You do not need to act.`],
     screen: 'record',
   }),
   'handoff_rule.released': createReleaseTemplate(
     (ownerName) => `A hand-off rule that ${ownerName} set has taken effect.`
   ),
   'handoff.interrupted': ({ ownerName, recordName, deadline }) => ({
-    title: `An update on the hand-off of ${recordName}'s record`,
+    title: `An update on the hand-off of ${recordName}’s record`,
     paragraphs: [
       `Kinrelay was unavailable for a while, so ${ownerName} has been told again and has until ${deadline} to respond.`,
     ],
@@ -39,7 +39,7 @@ export const SUCCESSOR_NOTICES: NoticeTemplates = {
     title: `Test: ${ownerName} is checking that Kinrelay can reach you`,
     paragraphs: [
       'This is only a test. Nothing has happened and your access has not changed.',
-      `You will get a message like this if ${recordName}'s record is handed to you. Please tell ${ownerName} that it arrived.`,
+      `You will get a message like this if ${recordName}’s record is handed to you. Please tell ${ownerName} that it arrived.`,
     ],
     screen: 'record',
   }),
@@ -68,12 +68,12 @@ export const SUCCESSOR_NOTICES: NoticeTemplates = {
     screen: 'record',
   }),
   'ownership_transfer.cancelled': ({ ownerName, recordName }) => ({
-    title: `${ownerName} still owns ${recordName}'s record`,
+    title: `${ownerName} still owns ${recordName}’s record`,
     paragraphs: ['The transfer of ownership to you was stopped.'],
     screen: 'record',
   }),
   'ownership_transfer.completed': ({ ownerName, recordName }) => ({
-    title: `You now own ${recordName}'s record`,
+    title: `You now own ${recordName}’s record`,
     paragraphs: [
       'Please name the next successor, so that someone can step in for you.',
       `Dates and check-in rules that ${ownerName} set are turned off; set your own in Hand-off. Their letter of intent is kept in the vault.`,

@@ -23,7 +23,7 @@ export function SecurityBanners(): ReactNode {
           tone="warning"
           icon="key-outline"
           title="This phone needs your personal key"
-          message="Care details open as usual. Only protected numbers, such as a Medicaid ID, are locked."
+          message="Care details open as usual. Only protected numbers, such as the Medicaid number, are locked."
           action={{ label: 'Restore my key', onPress: () => navigation.navigate('RestoreKey') }}
         />
       )}

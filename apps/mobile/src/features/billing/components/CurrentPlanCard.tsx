@@ -2,6 +2,7 @@ import type { PlanOverview } from '@kinrelay/shared/billing/billingSchemas';
 import { PLAN_LIMITS, PLAN_NAMES, TRIAL_DAYS } from '@kinrelay/shared/billing/plans';
 import { formatFileSize } from '@kinrelay/shared/documents/fileSizes';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
@@ -44,10 +45,10 @@ export function CurrentPlanCard({
           const isLimited = Number.isFinite(limit);
           return (
             <Stack key={key} gap="xxs">
-              <Row>
-                <Stack isFlexible>
-                  <AppText variant="label">{label}</AppText>
-                </Stack>
+              <Row gap="xxs" isWrapping>
+                <AppText variant="label" style={styles.meterLabel}>
+                  {label}
+                </AppText>
                 <AppText variant="secondary">
                   {formatAmount(usage[key]) +
                     (isLimited ? ` of ${formatAmount(limit)}` : ', no limit')}
@@ -66,3 +67,7 @@ export function CurrentPlanCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  meterLabel: { flexGrow: 1 },
+});

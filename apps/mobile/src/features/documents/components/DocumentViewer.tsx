@@ -62,7 +62,7 @@ export function DocumentViewer({ recordId, document }: DocumentViewerProps): Rea
         <EmptyState
           icon={getFileKind(document.mime).icon}
           title="This file opens in another app"
-          message="Tap “Share or print” and choose an app to read it in."
+          message="Tap “Print or share” and choose an app to read it in."
         />
       )}
     </ScrollView>

@@ -8,15 +8,13 @@ import {
   DOCUMENT_CATEGORY_LABELS,
 } from '@kinrelay/shared/documents/documentSchemas';
 import type { Permissions } from '@kinrelay/shared/members/permissions';
-import type { RecordScope } from '@kinrelay/shared/records/scopes';
-import { useState, type ReactNode } from 'react';
+import { SCOPE_LABELS, type RecordScope } from '@kinrelay/shared/records/scopes';
+import { type ReactNode } from 'react';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { Dialog } from '@/components/ui/Dialog';
-import { PickerField } from '@/components/ui/PickerField';
+import { SelectField } from '@/components/ui/SelectField';
 import { DateField } from '@/features/records/components/DateField';
 import type { FieldErrors } from '../getFieldErrors';
 import type { FilingFields } from '../store/useDocumentDraftStore';
-import { getLinkLabel, LinkOptionList } from './LinkOptionList';
 
 interface FilingFieldsetProps {
   permissions: Permissions;
@@ -25,12 +23,16 @@ interface FilingFieldsetProps {
   onChange: (changes: FilingFields) => void;
 }
 
+export function getLinkLabel(sectionKey: RecordScope | null): string {
+  return sectionKey ? SCOPE_LABELS[sectionKey] : 'Not linked';
+}
+
 function describeReaders({ category, sectionKey }: FilingFields): string {
   if (sectionKey === null) {
     return 'Only you can open it, and a successor after hand-off.';
   }
   return category && isSensitiveCategory(category)
-    ? 'People who can see this part and sensitive numbers can open it.'
+    ? 'People who can see this part and protected numbers can open it.'
     : 'People who can see this part can open it.';
 }
 
@@ -41,17 +43,11 @@ export function FilingFieldset({
   errors,
   onChange,
 }: FilingFieldsetProps): ReactNode {
-  const [isChoosingLink, setIsChoosingLink] = useState(false);
   const categories = DOCUMENT_CATEGORIES.filter((category) =>
     canReadCategory(permissions, category)
   );
   const scopes = listLinkableScopes(permissions);
   const links = permissions.role === 'owner' ? [null, ...scopes] : scopes;
-
-  function handleLinkChange(sectionKey: RecordScope | null): void {
-    setIsChoosingLink(false);
-    onChange({ sectionKey });
-  }
 
   return (
     <>
@@ -62,14 +58,14 @@ export function FilingFieldset({
         error={errors.category}
         onChange={(category) => onChange({ category })}
       />
-      <PickerField
+      <SelectField
         label="Linked to"
         help={describeReaders(fields)}
         error={errors.sectionKey}
-        icon="link-variant"
-        valueText={fields.sectionKey === undefined ? null : getLinkLabel(fields.sectionKey)}
-        placeholder="Choose a part of the record"
-        onPress={() => setIsChoosingLink(true)}
+        options={links.map((value) => ({ value, label: getLinkLabel(value) }))}
+        value={fields.sectionKey}
+        valueText={fields.sectionKey === undefined ? '' : getLinkLabel(fields.sectionKey)}
+        onChange={(sectionKey) => onChange({ sectionKey })}
       />
       <DateField
         label="Expires on"
@@ -78,9 +74,6 @@ export function FilingFieldset({
         error={errors.expiresOn}
         onChange={(expiresOn) => onChange({ expiresOn })}
       />
-      <Dialog isOpen={isChoosingLink} title="Link to" onClose={() => setIsChoosingLink(false)}>
-        <LinkOptionList options={links} value={fields.sectionKey} onChange={handleLinkChange} />
-      </Dialog>
     </>
   );
 }

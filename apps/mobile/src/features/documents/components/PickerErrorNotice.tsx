@@ -22,6 +22,7 @@ export function PickerErrorNotice({ picker }: PickerErrorNoticeProps): ReactNode
   return (
     <Notice
       tone="warning"
+      isAnnounced
       message={getErrorMessage(picker.error)}
       action={{ label: 'Choose a file instead', onPress: () => picker.openPicker('files') }}
     />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { FileSourceList } from '../components/FileSourceList';
@@ -33,11 +34,7 @@ function AddDocuments({
   const footer = fileCount > 0 && (
     <>
       <ErrorNotice error={form.submitError} />
-      {form.hasVisibleErrors && (
-        <AppText variant="secondary" color="error" isCentered>
-          Check the marked answers above.
-        </AppText>
-      )}
+      {form.hasVisibleErrors && <Notice tone="error" message="Check the marked answers above." />}
       <Button
         label={fileCount === 1 ? 'Add to vault' : `Add ${fileCount} to vault`}
         isLoading={form.isSubmitting}

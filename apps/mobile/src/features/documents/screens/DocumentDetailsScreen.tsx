@@ -20,8 +20,7 @@ import {
   type DocumentParams,
   type LoadedDocumentProps,
 } from '../components/DocumentLoader';
-import { FilingFieldset } from '../components/FilingFieldset';
-import { getLinkLabel } from '../components/LinkOptionList';
+import { FilingFieldset, getLinkLabel } from '../components/FilingFieldset';
 import { getFieldErrors } from '../getFieldErrors';
 import { useDocumentDraftStore } from '../store/useDocumentDraftStore';
 

@@ -73,7 +73,7 @@ it('offers another app when the PDF viewer fails', async () => {
 it('shares the original under its own name', async () => {
   renderPreview({ fileName: 'Evaluación 계획.pdf' });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Share or print' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Print or share' }));
 
   await waitFor(() =>
     expect(device.shareSheet.shareFile).toHaveBeenCalledWith({

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { getServices } from '@/services/Services';
@@ -53,10 +54,9 @@ function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
       title={truncateTitle(document.title)}
       isScrollable={false}
       headerAction={
-        <Button
+        <HeaderButton
           label="Details"
-          variant="text"
-          isCompact
+          icon="information-outline"
           onPress={() =>
             navigation.navigate('DocumentDetails', { recordId: record.id, documentId: document.id })
           }
@@ -72,8 +72,9 @@ function DocumentPreview({ record, document }: LoadedDocumentProps): ReactNode {
           )}
           <ErrorNotice error={sharing.error} />
           <Button
-            label="Share or print"
-            icon="export-variant"
+            label="Print or share"
+            icon="printer-outline"
+            variant="tonal"
             isLoading={sharing.isPending}
             onPress={sharing.mutate}
           />

@@ -6,13 +6,11 @@ import {
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { DocumentSectionCard } from '@/features/exports/components/DocumentSectionCard';
 import { completeDrill } from '@/services/api/endpoints/drills';
 import { useDrillPreview } from '../hooks/useDrillPreview';
@@ -34,9 +32,7 @@ export function DrillWalkthrough({ record, drillId }: DrillWalkthroughProps): Re
     mutationFn: () => completeDrill(record.id, drillId, foundItems),
     onSuccess: refreshDrills,
   });
-  useAnnouncement(
-    preview.sections && currentItem && `${stepLabel}: ${DRILL_ITEM_LABELS[currentItem]}`
-  );
+
   const handleBack =
     answers.length > 0 && !preview.isExpired
       ? (): void => setAnswers(answers.slice(0, -1))
@@ -99,10 +95,11 @@ export function DrillWalkthrough({ record, drillId }: DrillWalkthroughProps): Re
         </>
       }
     >
-      <ProgressBar label={stepLabel} progress={(answers.length + 1) / DRILL_ITEMS.length} />
-      <AppText variant="pageTitle" isHeading>
-        Can you find {DRILL_ITEM_LABELS[currentItem].toLowerCase()}?
-      </AppText>
+      <StepHeading
+        title={`Can you find ${DRILL_ITEM_LABELS[currentItem].toLowerCase()}?`}
+        stepNumber={answers.length + 1}
+        stepCount={DRILL_ITEMS.length}
+      />
       <DocumentSectionCard section={preview.sections[currentItem]} />
     </Screen>
   );

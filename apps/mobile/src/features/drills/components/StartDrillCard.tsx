@@ -53,6 +53,7 @@ export function StartDrillCard({ record }: StartDrillCardProps): ReactNode {
         <Button
           key={successor.id}
           label={`Start a drill with ${successor.displayName}`}
+          variant={successors.length > 1 ? 'tonal' : 'filled'}
           isLoading={start.isPending && start.variables === successor.id}
           onPress={() => start.mutate(successor.id)}
         />

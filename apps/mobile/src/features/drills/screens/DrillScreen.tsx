@@ -1,3 +1,4 @@
+import { isDrillOpen } from '@kinrelay/shared/drills/drillSchemas';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -17,7 +18,7 @@ const TITLE = 'Yearly drill';
 function DrillContent({ record }: { record: RecordSnapshot }): ReactNode {
   const { data: drills, error, isPending, refetch } = useDrills(record.id);
   const { role } = record.permissions;
-  const openDrill = drills?.find(({ state }) => state === 'waiting' || state === 'opened');
+  const openDrill = drills?.find(isDrillOpen);
   if (role === 'successor' && openDrill) {
     return <DrillWalkthrough key={openDrill.id} record={record} drillId={openDrill.id} />;
   }

@@ -1,20 +1,28 @@
 import type { DocumentSection } from '@kinrelay/shared/exports/documentModel';
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View, type Text } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { LastSyncedText } from '@/features/sync/components/LastSyncedText';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { useAppTheme } from '@/theme/useAppTheme';
 import { DocumentSectionCard } from './DocumentSectionCard';
 
 type SectionKey = DocumentSection['key'];
 
+/** Labels the buttons that stay under the header and scroll to a section. */
+const SHORTCUT_LABELS: Partial<Record<SectionKey, string>> = {
+  protocols: 'Rescue',
+  medications: 'Medications',
+  contacts: 'Contacts',
+  tasks: 'Tasks',
+};
+
 interface DocumentScreenProps extends ScreenProps {
   recordId: string;
   sections: DocumentSection[];
-  /** Labels the buttons that stay under the header and scroll to a section. */
-  shortcutLabels?: Partial<Record<SectionKey, string>>;
+  hasShortcuts?: boolean;
   isSectionCollapsible?: (section: DocumentSection) => boolean;
   /** Shown after the sections. */
   footnote: string;
@@ -25,26 +33,30 @@ interface DocumentScreenProps extends ScreenProps {
 export function DocumentScreen({
   recordId,
   sections,
-  shortcutLabels,
+  hasShortcuts,
   isSectionCollapsible,
   footnote,
   endAction,
   children,
   ...screenProps
 }: DocumentScreenProps): ReactNode {
+  const { isReducedMotion } = useAppTheme();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const sectionViews = useRef<Partial<Record<SectionKey, View | null>>>({});
+  const headingByKey = useRef<Partial<Record<SectionKey, Text | null>>>({});
 
-  const scrollToSection = (key: SectionKey): void => {
-    if (contentRef.current) {
-      sectionViews.current[key]?.measureLayout(contentRef.current, (_left, top) =>
-        scrollRef.current?.scrollTo({ y: top })
-      );
+  function scrollToSection(key: SectionKey): void {
+    const heading = headingByKey.current[key];
+    if (heading && contentRef.current) {
+      heading.measureLayout(contentRef.current, (_left, top) => {
+        scrollRef.current?.scrollTo({ y: top - SPACING.xl, animated: !isReducedMotion });
+        AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
+      });
     }
-  };
+  }
+
   const shortcuts = sections.flatMap(({ key }) => {
-    const label = shortcutLabels?.[key];
+    const label = SHORTCUT_LABELS[key];
     return label ? (
       <Button
         key={key}
@@ -62,7 +74,7 @@ export function DocumentScreen({
 
   return (
     <Screen {...screenProps} isScrollable={false}>
-      {shortcuts.length > 0 && (
+      {hasShortcuts && (
         <View style={styles.column}>
           <ScrollView
             horizontal
@@ -77,18 +89,14 @@ export function DocumentScreen({
         <View ref={contentRef} collapsable={false} style={[styles.column, styles.content]}>
           {children}
           {sections.map((section) => (
-            <View
+            <DocumentSectionCard
               key={section.key}
-              collapsable={false}
-              ref={(view) => {
-                sectionViews.current[section.key] = view;
+              section={section}
+              isCollapsible={isSectionCollapsible?.(section)}
+              headingRef={(heading) => {
+                headingByKey.current[section.key] = heading;
               }}
-            >
-              <DocumentSectionCard
-                section={section}
-                isCollapsible={isSectionCollapsible?.(section)}
-              />
-            </View>
+            />
           ))}
           <AppText variant="secondary">{footnote}</AppText>
           <LastSyncedText recordId={recordId} />

@@ -1,5 +1,6 @@
 import type { DocumentBlock, DocumentSection } from '@kinrelay/shared/exports/documentModel';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode, type Ref } from 'react';
+import type { Text } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { SCOPE_ICONS } from '@/features/records/scopeIcons';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { DocumentBlockView } from './DocumentBlockView';
 
 const SECTION_ICONS: Record<DocumentSection['key'], IconName> = {
@@ -31,27 +33,37 @@ interface DocumentSectionCardProps {
   section: DocumentSection;
   /** Shows only the heading until it is pressed. */
   isCollapsible?: boolean;
+  headingRef?: Ref<Text>;
 }
 
 export function DocumentSectionCard({
   section,
   isCollapsible,
+  headingRef,
 }: DocumentSectionCardProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(!isCollapsible);
+  const isNarrowLayout = useIsNarrowLayout();
   const { key, title, isUrgent, blocks } = section;
+  const chevron = isCollapsible && (
+    <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />
+  );
   const heading = (
     <Row>
-      <IconTile icon={SECTION_ICONS[key]} tone={isUrgent ? 'error' : 'primary'} />
+      {!isNarrowLayout && (
+        <IconTile icon={SECTION_ICONS[key]} tone={isUrgent ? 'error' : 'primary'} />
+      )}
       <Stack isFlexible>
         <AppText
+          ref={headingRef}
           variant={isCollapsible ? 'cardTitle' : 'barTitle'}
           color={isUrgent ? 'error' : 'onSurface'}
           isHeading
         >
           {title}
         </AppText>
+        {isNarrowLayout && chevron}
       </Stack>
-      {isCollapsible && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />}
+      {!isNarrowLayout && chevron}
     </Row>
   );
   return (

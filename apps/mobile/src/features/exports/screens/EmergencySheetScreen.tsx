@@ -5,10 +5,10 @@ import {
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { NotSharedScreen } from '@/features/records/components/NotSharedScreen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { DocumentHeaderCard } from '../components/DocumentHeaderCard';
 import { DocumentScreen } from '../components/DocumentScreen';
-import { NotSharedScreen } from '../components/NotSharedScreen';
 import { SharePdfButton } from '../components/SharePdfButton';
 import { refreshLastSheetPrint } from '../hooks/useLastSheetPrint';
 import { useToday } from '../hooks/useToday';
@@ -26,11 +26,7 @@ function EmergencySheet({ record }: { record: RecordSnapshot }): ReactNode {
       title={SCREEN_TITLE}
       recordId={record.id}
       sections={sheet.sections}
-      shortcutLabels={{
-        protocols: 'Rescue plan',
-        medications: 'Medications',
-        contacts: 'Contacts',
-      }}
+      hasShortcuts
       footnote={sheet.disclaimer}
       footer={
         <SharePdfButton

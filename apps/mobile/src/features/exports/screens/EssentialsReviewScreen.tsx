@@ -1,23 +1,19 @@
-import { formatReviewDate } from '@kinrelay/shared/exports/documentHeader';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { ESSENTIAL_SCOPES, SCOPE_LABELS } from '@kinrelay/shared/records/scopes';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
-import { Stack } from '@/components/ui/Stack';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { LapsedPlanNotice } from '@/features/billing/components/LapsedPlanNotice';
+import { NotSharedScreen } from '@/features/records/components/NotSharedScreen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { ScopeContent } from '@/features/records/components/ScopeContent';
 import { confirmReview } from '@/services/api/endpoints/exports';
 import { syncRecord } from '@/store/syncRecords';
-import { NotSharedScreen } from '../components/NotSharedScreen';
 import { ReprintNotice } from '../components/ReprintNotice';
 
 const SCREEN_TITLE = 'Review the essentials';
@@ -41,8 +37,6 @@ function EssentialsReview({ record }: { record: RecordSnapshot }): ReactNode {
   });
   const scope = ESSENTIAL_SCOPES[stepIndex] ?? 'identity';
   const isLastStep = stepIndex === ESSENTIAL_SCOPES.length - 1;
-  const stepText = `Step ${stepIndex + 1} of ${ESSENTIAL_SCOPES.length}`;
-  useAnnouncement(`${stepText}, ${SCOPE_LABELS[scope]}`);
 
   if (confirmation.isSuccess) {
     return (
@@ -76,23 +70,17 @@ function EssentialsReview({ record }: { record: RecordSnapshot }): ReactNode {
   return (
     <Screen
       key={scope}
-      title={SCREEN_TITLE}
+      title={`Review ${stepIndex + 1} of ${ESSENTIAL_SCOPES.length}`}
       onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
       footer={footer}
     >
+      <StepHeading
+        title={SCOPE_LABELS[scope]}
+        help={QUESTIONS[scope]}
+        stepNumber={stepIndex + 1}
+        stepCount={ESSENTIAL_SCOPES.length}
+      />
       <LapsedPlanNotice record={record} />
-      <Stack gap="xs">
-        <AppText variant="secondary">
-          {stepText} · {formatReviewDate(record)}
-        </AppText>
-        <ProgressBar label={stepText} progress={(stepIndex + 1) / ESSENTIAL_SCOPES.length} />
-      </Stack>
-      <Stack gap="xxs">
-        <AppText variant="pageTitle" isHeading>
-          {SCOPE_LABELS[scope]}
-        </AppText>
-        <AppText color="onSurfaceVariant">{QUESTIONS[scope]}</AppText>
-      </Stack>
       <ScopeContent record={record} scope={scope} />
     </Screen>
   );

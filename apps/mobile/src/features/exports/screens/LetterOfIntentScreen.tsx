@@ -2,10 +2,10 @@ import { buildLetterOfIntent, canReadLetter } from '@kinrelay/shared/exports/let
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { NotSharedScreen } from '@/features/records/components/NotSharedScreen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { DocumentHeaderCard } from '../components/DocumentHeaderCard';
 import { DocumentScreen } from '../components/DocumentScreen';
-import { NotSharedScreen } from '../components/NotSharedScreen';
 import { SharePdfButton } from '../components/SharePdfButton';
 import { useToday } from '../hooks/useToday';
 

@@ -7,10 +7,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmergencySheetButton } from '@/features/records/components/EmergencySheetButton';
+import { NotSharedScreen } from '@/features/records/components/NotSharedScreen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { DocumentScreen } from '../components/DocumentScreen';
-import { NotSharedScreen } from '../components/NotSharedScreen';
 import { useToday } from '../hooks/useToday';
 
 const SCREEN_TITLE = 'Start here';
@@ -28,12 +28,7 @@ function StartHere({ record }: { record: RecordSnapshot }): ReactNode {
       title={SCREEN_TITLE}
       recordId={record.id}
       sections={sections}
-      shortcutLabels={{
-        medications: 'Medications',
-        protocols: 'Rescue',
-        contacts: 'Calls',
-        tasks: 'Tasks',
-      }}
+      hasShortcuts
       footnote="Being a successor in Kinrelay gives you no legal authority. It does not make you a guardian or a trustee."
       footer={
         <Button

@@ -2,6 +2,7 @@ import type { CheckInStatus } from '@kinrelay/shared/handoff/checkInStatus';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { resumeCheckIns } from '@/services/api/endpoints/checkIn';
@@ -10,7 +11,6 @@ import { getCheckInDisplay } from '../checkInDisplay';
 import { useCheckInMutation } from '../hooks/useCheckInMutation';
 import { useHandoffMutation } from '../hooks/useHandoffMutation';
 import { PauseDialog } from './PauseDialog';
-import { StatusHeading } from './StatusHeading';
 
 interface CheckInCardProps {
   status: CheckInStatus;
@@ -22,7 +22,7 @@ export function CheckInCard({ status }: CheckInCardProps): ReactNode {
   const resumption = useHandoffMutation(() => updateCheckInStore(resumeCheckIns));
   return (
     <Card>
-      <StatusHeading {...getCheckInDisplay(status)} />
+      <CardHeading {...getCheckInDisplay(status)} />
       <ErrorNotice error={checkIn.error ?? resumption.error} />
       {checkIn.isSuccess && status.state === 'current' && (
         <Notice tone="success" message="Thank you. Your check-in is saved." />
@@ -37,8 +37,9 @@ export function CheckInCard({ status }: CheckInCardProps): ReactNode {
       ) : (
         <>
           <Button
-            label="I'm here"
+            label="I’m here"
             icon="hand-wave-outline"
+            variant={status.state === 'current' ? 'tonal' : 'filled'}
             isLoading={checkIn.isPending}
             onPress={checkIn.mutate}
           />

@@ -32,7 +32,7 @@ export function CheckInRuleForm({ successor }: RuleFormProps): ReactNode {
     <RuleEditor
       successor={successor}
       trigger="missed_checkin"
-      introduction={`Kinrelay asks you to tap “I'm here”. If you stop answering, ${successor.name} can read the whole record.`}
+      introduction={`Kinrelay asks you to tap “I’m here”. If you stop answering, ${successor.name} can read the whole record.`}
       settings={data}
       onSave={(request) => armRule(successor, request)}
       onInvalid={() => setAreErrorsShown(true)}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { StatusHeading } from './StatusHeading';
+import { CardHeading } from '@/components/ui/CardHeading';
 
 interface CheckInSetupCardProps {
   successor: SuccessorSummary;
@@ -14,7 +14,7 @@ export function CheckInSetupCard({ successor }: CheckInSetupCardProps): ReactNod
   const { recordId, memberId, name } = successor;
   return (
     <Card>
-      <StatusHeading
+      <CardHeading
         icon="timer-off-outline"
         tone="neutral"
         title="Check-ins are off"

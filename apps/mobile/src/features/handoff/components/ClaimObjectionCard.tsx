@@ -3,11 +3,11 @@ import type { SuccessorSummary } from '@kinrelay/shared/handoff/successorHandoff
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { objectToOwnershipClaim } from '@/services/api/endpoints/handoff';
 import { useHandoffMutation } from '../hooks/useHandoffMutation';
-import { StatusHeading } from './StatusHeading';
 
 interface ClaimObjectionCardProps {
   successor: SuccessorSummary;
@@ -21,7 +21,7 @@ export function ClaimObjectionCard({ successor }: ClaimObjectionCardProps): Reac
   }
   return (
     <Card>
-      <StatusHeading
+      <CardHeading
         icon="account-switch-outline"
         tone="secondary"
         title={`${successor.name} is asking to take ownership`}

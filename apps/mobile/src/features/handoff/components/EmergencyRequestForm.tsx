@@ -3,13 +3,13 @@ import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { TextField } from '@/components/ui/TextField';
 import { runWithReverification } from '@/features/auth/reverification';
 import { createEmergencyRequest } from '@/services/api/endpoints/handoff';
 import { useHandoffMutation } from '../hooks/useHandoffMutation';
 import { setRequestDraft, useRequestDraftStore } from '../store/useRequestDraftStore';
-import { StatusHeading } from './StatusHeading';
 
 interface EmergencyRequestFormProps {
   record: RecordSnapshot;
@@ -38,7 +38,7 @@ export function EmergencyRequestForm({ record }: EmergencyRequestFormProps): Rea
 
   return (
     <Card>
-      <StatusHeading
+      <CardHeading
         icon="alarm-light-outline"
         tone="secondary"
         title="Need the record now?"

@@ -35,7 +35,7 @@ export function HandoffBanners(): ReactNode {
           key={recordId}
           tone="secondary"
           icon="account-plus-outline"
-          title={`You now own ${name}'s record`}
+          title={`You now own ${name}’s record`}
           message="Who should step in if you cannot?"
           action={{
             label: 'Name the next successor',

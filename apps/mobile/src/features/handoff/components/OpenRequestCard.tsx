@@ -4,12 +4,12 @@ import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { LabelledValue } from '@/components/ui/LabelledValue';
 import { decideEmergencyRequest } from '@/services/api/endpoints/handoff';
 import { useHandoffMutation } from '../hooks/useHandoffMutation';
-import { StatusHeading } from './StatusHeading';
 
 interface OpenRequestCardProps {
   record: RecordSnapshot;
@@ -35,7 +35,7 @@ export function OpenRequestCard({
   const outcome = isDeniedByDefault ? 'your request is denied' : 'you get access';
   return (
     <Card>
-      <StatusHeading
+      <CardHeading
         icon="clock-outline"
         tone="secondary"
         title={`Waiting for ${record.ownerName}`}

@@ -27,7 +27,7 @@ export function OwnerHandoff({ record }: OwnerHandoffProps): ReactNode {
       <EmptyState
         icon="hand-heart-outline"
         title="No successor yet"
-        message={`Name someone who can take over ${record.name}'s care if you cannot. Then choose when they get the record.`}
+        message={`Name someone who can take over ${record.name}’s care if you cannot. Then choose when they get the record.`}
         action={{
           label: 'Name a successor',
           onPress: () =>

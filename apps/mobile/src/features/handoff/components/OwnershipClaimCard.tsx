@@ -5,12 +5,12 @@ import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { runWithReverification } from '@/features/auth/reverification';
 import { claimOwnership, withdrawOwnershipClaim } from '@/services/api/endpoints/handoff';
 import { useHandoffMutation } from '../hooks/useHandoffMutation';
-import { StatusHeading } from './StatusHeading';
 
 interface OwnershipClaimCardProps {
   record: RecordSnapshot;
@@ -32,7 +32,7 @@ export function OwnershipClaimCard({ record, transfer }: OwnershipClaimCardProps
     <Card>
       {transfer.decideBy ? (
         <>
-          <StatusHeading
+          <CardHeading
             icon="clock-outline"
             tone="tertiary"
             title="You asked to take ownership"
@@ -49,7 +49,7 @@ export function OwnershipClaimCard({ record, transfer }: OwnershipClaimCardProps
         </>
       ) : (
         <>
-          <StatusHeading
+          <CardHeading
             icon="account-switch-outline"
             tone="tertiary"
             title="Taking over for good?"

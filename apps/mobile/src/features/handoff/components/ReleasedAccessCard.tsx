@@ -3,11 +3,11 @@ import type { SuccessorSummary } from '@kinrelay/shared/handoff/successorHandoff
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { endAccess } from '@/services/api/endpoints/handoff';
 import { useHandoffMutation } from '../hooks/useHandoffMutation';
 import { RULE_DISPLAY } from '../ruleDisplay';
-import { StatusHeading } from './StatusHeading';
 
 interface ReleasedAccessCardProps {
   successor: SuccessorSummary;
@@ -26,7 +26,7 @@ export function ReleasedAccessCard({ successor }: ReleasedAccessCardProps): Reac
     <>
       {releasedRule && (
         <Card>
-          <StatusHeading
+          <CardHeading
             icon="lock-open-variant-outline"
             tone="warning"
             title="Can read the whole record"
@@ -43,7 +43,7 @@ export function ReleasedAccessCard({ successor }: ReleasedAccessCardProps): Reac
       )}
       <ConfirmDialog
         isOpen={isConfirming}
-        title={`End ${name}'s access?`}
+        title={`End ${name}’s access?`}
         message="They go back to seeing only what you share in the circle. They stay a successor, and their rules start again from today. A date that has passed is turned off."
         confirmLabel="End access"
         isDestructive

@@ -4,13 +4,13 @@ import type { SuccessorSummary } from '@kinrelay/shared/handoff/successorHandoff
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Notice } from '@/components/ui/Notice';
 import { decideEmergencyRequest } from '@/services/api/endpoints/handoff';
 import { useHandoffMutation } from '../hooks/useHandoffMutation';
-import { StatusHeading } from './StatusHeading';
 
 interface RequestDecisionCardProps {
   successor: SuccessorSummary;
@@ -32,12 +32,12 @@ export function RequestDecisionCard({ successor, request }: RequestDecisionCardP
 
   const outcome = rules.emergency?.isDeniedByDefault
     ? 'it is denied'
-    : `they get ${recordName}'s record`;
+    : `they get ${recordName}’s record`;
   return (
     <>
       {request.state === 'open' && (
         <Card>
-          <StatusHeading
+          <CardHeading
             icon="alarm-light-outline"
             tone="secondary"
             title={`${name} is asking for emergency access`}
@@ -67,7 +67,7 @@ export function RequestDecisionCard({ successor, request }: RequestDecisionCardP
       <ConfirmDialog
         isOpen={isConfirming}
         title={`Give ${name} access?`}
-        message={`They can read all of ${recordName}'s record at once, including documents and member numbers. You can end their access later.`}
+        message={`They can read all of ${recordName}’s record at once, including documents and member numbers. You can end their access later.`}
         confirmLabel="Give access"
         onConfirm={handleApprove}
         onClose={() => setIsConfirming(false)}

@@ -16,7 +16,7 @@ function SuccessorBanner({ successor }: { successor: SuccessorSummary }): ReactN
         tone="secondary"
         icon="alarm-light-outline"
         title={`${name} is asking for emergency access`}
-        message={`For ${recordName}'s record. Reply by ${formatDateTime(request.decideBy)}.`}
+        message={`For ${recordName}’s record. Reply by ${formatDateTime(request.decideBy)}.`}
         action={{ label: 'Review request', onPress }}
       />
     );
@@ -27,7 +27,7 @@ function SuccessorBanner({ successor }: { successor: SuccessorSummary }): ReactN
         tone="secondary"
         icon="account-switch-outline"
         title={`${name} is asking to take ownership`}
-        message={`Of ${recordName}'s record. You can object until ${formatDateTime(transfer.decideBy)}.`}
+        message={`Of ${recordName}’s record. You can object until ${formatDateTime(transfer.decideBy)}.`}
         action={{ label: 'Review request', onPress }}
       />
     );
@@ -36,9 +36,9 @@ function SuccessorBanner({ successor }: { successor: SuccessorSummary }): ReactN
   if (releasedRule && releasedRule.trigger !== 'scheduled') {
     return (
       <Notice
-        tone="info"
+        tone="neutral"
         icon="lock-open-variant-outline"
-        message={`${name} can read all of ${recordName}'s record until you end their access.`}
+        message={`${name} can read all of ${recordName}’s record until you end their access.`}
         action={{ label: 'Review access', onPress }}
       />
     );

@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { OwnershipClaimCard } from './OwnershipClaimCard';
-import { StatusHeading } from './StatusHeading';
 import { SuccessorPreview } from './SuccessorPreview';
 
 interface SuccessorPanelProps {
@@ -22,7 +22,7 @@ export function SuccessorPanel({ record }: SuccessorPanelProps): ReactNode {
   return (
     <>
       <Card>
-        <StatusHeading
+        <CardHeading
           icon="hand-heart-outline"
           tone="primary"
           title="You can read the whole record"

@@ -1,13 +1,12 @@
 import type { SuccessorSummary } from '@kinrelay/shared/handoff/successorHandoff';
 import type { ReactNode } from 'react';
-import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { RowCard } from '@/components/ui/RowCard';
 import { Stack } from '@/components/ui/Stack';
 import { sendTestNotices, setTransferPermission } from '@/services/api/endpoints/handoff';
@@ -28,15 +27,11 @@ export function SuccessorSection({ successor }: SuccessorSectionProps): ReactNod
   );
   return (
     <Stack>
-      <Row>
-        <Avatar name={name} />
-        <Stack gap="xxs" isFlexible>
-          <AppText variant="barTitle" isHeading>
-            {name}
-          </AppText>
-          <AppText variant="secondary">Successor for {recordName}</AppText>
-        </Stack>
-      </Row>
+      <CardHeading
+        leading={<Avatar name={name} />}
+        title={name}
+        message={`Successor for ${recordName}`}
+      />
       {!hasAccepted && (
         <Notice
           tone="warning"

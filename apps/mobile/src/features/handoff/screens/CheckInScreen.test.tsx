@@ -28,7 +28,7 @@ describe('the check-in prompt', () => {
     device.api.setResponse('POST /check-in', { data: { checkIn: buildCheckIn() } });
     renderScreen(<CheckInScreen />);
 
-    fireEvent.press(screen.getByRole('button', { name: "I'm here" }));
+    fireEvent.press(screen.getByRole('button', { name: 'I’m here' }));
 
     expect(await screen.findByText(/next check-in is due March 8, 2027/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
@@ -37,10 +37,10 @@ describe('the check-in prompt', () => {
   it('reports a failed check-in on an empty, offline phone and keeps the button', async () => {
     renderScreen(<CheckInScreen />);
 
-    fireEvent.press(screen.getByRole('button', { name: "I'm here" }));
+    fireEvent.press(screen.getByRole('button', { name: 'I’m here' }));
 
     expect(await screen.findByText(/cannot be reached/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: "I'm here" })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'I’m here' })).toBeEnabled();
   });
 
   it('ignores a slow read that started before the check-in', async () => {
@@ -51,7 +51,7 @@ describe('the check-in prompt', () => {
     );
     device.api.setResponse('POST /check-in', { data: { checkIn: buildCheckIn() } });
     renderScreen(<CheckInScreen />);
-    fireEvent.press(screen.getByRole('button', { name: "I'm here" }));
+    fireEvent.press(screen.getByRole('button', { name: 'I’m here' }));
     await screen.findByText('You are checked in');
 
     await act(async () => resolveRead({ data: { checkIn: OVERDUE_CHECK_IN } }));

@@ -8,21 +8,20 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { SPACING } from '@/theme/metrics';
-import { getCheckInDisplay } from '../checkInDisplay';
-import type { StatusHeadingProps } from '../components/StatusHeading';
+import { getCheckInDisplay, type CheckInDisplay } from '../checkInDisplay';
 import { SuccessorBanners } from '../components/SuccessorBanners';
 import { useCheckInMutation } from '../hooks/useCheckInMutation';
 import { useCheckInQuery } from '../hooks/useCheckInQuery';
 import { useCheckInStatus } from '../hooks/useCheckInStatus';
 
-const UNKNOWN_DISPLAY: StatusHeadingProps = {
+const UNKNOWN_DISPLAY: CheckInDisplay = {
   icon: 'hand-wave-outline',
   tone: 'primary',
   title: 'Are you there?',
   message: 'One tap tells Kinrelay that you are well.',
 };
 
-const NO_RULE_DISPLAY: StatusHeadingProps = {
+const NO_RULE_DISPLAY: CheckInDisplay = {
   icon: 'timer-off-outline',
   tone: 'neutral',
   title: 'No check-in is needed',
@@ -53,7 +52,7 @@ export function CheckInScreen(): ReactNode {
             <Button label="Done" variant="tonal" onPress={navigation.goBack} />
           ) : (
             <Button
-              label="I'm here"
+              label="I’m here"
               icon="hand-wave-outline"
               isLoading={checkIn.isPending}
               onPress={checkIn.mutate}

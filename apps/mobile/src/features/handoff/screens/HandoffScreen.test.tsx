@@ -71,7 +71,7 @@ describe('for the owner', () => {
     await renderHandoff(buildOwnerRecord({ rules: [buildCheckInRule()] }), buildCheckIn());
     device.api.setResponse('POST /check-in', { data: { checkIn: buildCheckIn() } });
 
-    await pressButton("I'm here");
+    await pressButton('I’m here');
 
     expect(await screen.findByText('Thank you. Your check-in is saved.')).toBeOnTheScreen();
   });

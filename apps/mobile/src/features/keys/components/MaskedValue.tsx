@@ -31,12 +31,10 @@ export function MaskedValue({ label, onReveal }: MaskedValueProps): ReactNode {
       style={[styles.row, { backgroundColor: colors.neutralContainer }]}
     >
       <Icon name="lock-outline" size={18} />
-      <AppText aria-hidden numberOfLines={1} style={styles.mask}>
+      <AppText aria-hidden maxScale={1} style={styles.mask}>
         ••••••••
       </AppText>
-      <AppText variant="label" color="primary">
-        Show
-      </AppText>
+      <AppText variant="label">Show</AppText>
     </Touchable>
   );
 }

@@ -1,21 +1,14 @@
-import { MINUTE_MS } from '@kinrelay/shared/common/dates';
 import { findOwnMember, isConfirmationDue } from '@kinrelay/shared/members/memberStatus';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { fetchInvitations } from '@/services/api/endpoints/members';
 import { getServices } from '@/services/Services';
 import { useRecords } from '@/store/recordSelectors';
+import { useInvitations } from '../hooks/useInvitations';
 import { InvitationCard } from './InvitationCard';
 import { SuccessorConfirmationCard } from './SuccessorConfirmationCard';
 
 /** Invitations and confirmations that wait for this user, on Home. */
 export function InvitationCards(): ReactNode {
-  // Home already reports an unreachable server, so a failed request is only repeated.
-  const { data: invitations, refetch } = useQuery({
-    queryKey: ['invitations'],
-    queryFn: fetchInvitations,
-    refetchInterval: ({ state }) => state.status === 'error' && MINUTE_MS,
-  });
+  const { data: invitations, refetch } = useInvitations();
   const now = getServices().clock.now();
   const unconfirmedRecords = useRecords().filter((record) => {
     const member = findOwnMember(record);

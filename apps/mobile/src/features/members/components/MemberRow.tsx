@@ -10,12 +10,12 @@ import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { getServices } from '@/services/Services';
 import { useMemberDraft } from '../hooks/useMemberDraft';
-import { listMemberPills } from '../listMemberPills';
+import { isMemberReleased, listMemberPills } from '../listMemberPills';
 
 interface MemberRowProps {
   record: RecordSnapshot;
   member: Member;
-  /** Defaults to a summary of the member's grants. */
+  /** Defaults to a summary of what the member can read. */
   description?: string;
   onPress?: () => void;
 }
@@ -23,7 +23,9 @@ interface MemberRowProps {
 export function MemberRow({
   record,
   member,
-  description = describeGrants(member.grants),
+  description = isMemberReleased(record, member)
+    ? 'Can read the whole record'
+    : describeGrants(member.grants),
   onPress,
 }: MemberRowProps): ReactNode {
   const { hasUnsavedChanges } = useMemberDraft({ record, member });

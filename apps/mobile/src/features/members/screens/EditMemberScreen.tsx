@@ -4,9 +4,9 @@ import { getMemberName } from '@kinrelay/shared/members/memberStatus';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
@@ -57,7 +57,7 @@ function EditMemberForm({ record, member }: EditMemberFormProps): ReactNode {
       title={SCREEN_TITLE}
       headerAction={
         form.hasUnsavedChanges && (
-          <Button label="Undo changes" variant="text" isCompact onPress={form.discardDraft} />
+          <HeaderButton label="Undo changes" icon="undo" onPress={form.discardDraft} />
         )
       }
       footer={form.hasUnsavedChanges && <MemberFormFooter form={form} submitLabel="Save changes" />}

@@ -1,3 +1,4 @@
+import { buildStepsBlock } from '@kinrelay/shared/exports/careSections';
 import { canReadField } from '@kinrelay/shared/members/filterRecordContent';
 import { canReadScope } from '@kinrelay/shared/members/permissions';
 import {
@@ -24,6 +25,7 @@ import { CallButton } from '@/components/ui/CallButton';
 import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
+import { DocumentBlockView } from '@/features/exports/components/DocumentBlockView';
 import { SensitiveField } from '@/features/keys/components/SensitiveField';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/useAppTheme';
@@ -63,6 +65,9 @@ function FieldValueText({ declaration, value, ...location }: FieldValueTextProps
   }
   if (isSensitive) {
     return <SensitiveField {...location} label={label} ciphertext={String(value)} />;
+  }
+  if (scope === 'protocols' && location.fieldKey === 'steps') {
+    return <DocumentBlockView block={buildStepsBlock(label, String(value))} />;
   }
   if (declaration.type !== 'group') {
     return <LabelledValue label={label} value={formatFieldValue(declaration, value)} />;

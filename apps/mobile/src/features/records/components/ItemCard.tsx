@@ -67,7 +67,7 @@ export function ItemCard({ record, scope, item, action, hasHistory }: ItemCardPr
     <Card>
       <Row>
         <Stack gap="xxs" isFlexible>
-          <AppText variant={isNarrowLayout ? 'label' : 'barTitle'} isHeading>
+          <AppText variant="barTitle" isHeading>
             {title}
           </AppText>
           <Row gap="xs" isWrapping>
@@ -77,9 +77,10 @@ export function ItemCard({ record, scope, item, action, hasHistory }: ItemCardPr
               choicePills.map((pill) => <StatusPill key={pill.label} {...pill} />)
             )}
             <SyncStatusPill recordId={record.id} itemKey={item.id} />
+            {isNarrowLayout && action}
           </Row>
         </Stack>
-        {action}
+        {!isNarrowLayout && action}
       </Row>
       {fields.kind === 'tapering' && (
         <TaperSchedule medication={fields} timeZone={record.timeZone} />

@@ -2,6 +2,7 @@ import {
   buildMemberPermissions,
   buildRecordSnapshot,
 } from '@kinrelay/shared/test/buildRecordSnapshot';
+import { buildAssignment, buildStaffPlan } from '@kinrelay/shared/test/staffPlanBuilders';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useRecordCacheStore } from '@/store/useRecordCacheStore';
 import { useUpgradePromptStore } from '@/store/useUpgradePromptStore';
@@ -93,6 +94,59 @@ describe('record cards', () => {
     await pressControl('button', 'Daniel Alvarez, Handed off to you');
 
     expect(navigation.navigate).toHaveBeenCalledWith('StartHere', { recordId: record.id });
+  });
+});
+
+describe('links by role', () => {
+  it('opens the staff plan that is assigned to a worker', async () => {
+    const permissions = buildMemberPermissions({ grants: ['staffPlan'] });
+    const plan = {
+      ...buildStaffPlan(),
+      assignments: [buildAssignment({ memberId: permissions.memberId })],
+    };
+    const record = buildRecordSnapshot({ permissions, staffPlans: [plan] });
+    const { navigation } = renderHome(record);
+
+    await pressControl('button', /Your staff plan · Not read yet/);
+
+    expect(navigation.navigate).toHaveBeenCalledWith('StaffPlan', {
+      recordId: record.id,
+      planId: plan.id,
+    });
+  });
+
+  it('opens the emergency request form for a successor', async () => {
+    const record = buildRecordSnapshot({
+      permissions: buildMemberPermissions({ role: 'successor' }),
+    });
+    const { navigation } = renderHome(record);
+
+    await pressControl('button', 'Need the record now?, Ask for emergency access');
+
+    expect(navigation.navigate).toHaveBeenCalledWith('Handoff', { recordId: record.id });
+  });
+
+  it('opens a waiting drill for a successor', async () => {
+    const record = buildRecordSnapshot({
+      permissions: buildMemberPermissions({ role: 'successor' }),
+    });
+    device.api.setResponse(`GET /records/${record.id}/drills`, { data: [{ state: 'waiting' }] });
+    const { navigation } = renderHome(record);
+
+    fireEvent.press(await screen.findByRole('button', { name: /^A drill is waiting/ }));
+
+    expect(navigation.navigate).toHaveBeenCalledWith('Drill', { recordId: record.id });
+  });
+
+  it('shows an invitation in place of the first-record card', async () => {
+    device.api.setResponse('GET /invitations', {
+      data: [{ id: 'invitation-1', ownerName: 'Maria', recordName: 'Daniel', role: 'viewer' }],
+    });
+
+    renderHome();
+
+    await screen.findByRole('button', { name: 'Accept invitation' });
+    expect(screen.queryByText('Create your first care record')).toBeNull();
   });
 });
 

@@ -9,6 +9,7 @@ import { SecurityBanners } from '@/features/auth/components/SecurityBanners';
 import { assertCanCreateRecord } from '@/features/billing/assertCanCreateRecord';
 import { HandoffBanners } from '@/features/handoff/components/HandoffBanners';
 import { InvitationCards } from '@/features/members/components/InvitationCards';
+import { useInvitations } from '@/features/members/hooks/useInvitations';
 import { InboxBellButton } from '@/features/notifications/components/InboxBellButton';
 import { NotificationPermissionBanner } from '@/features/notifications/components/NotificationPermissionBanner';
 import { ApiError } from '@/services/api/ApiError';
@@ -35,6 +36,7 @@ function getSalutation(hour: number): string {
 export function HomeScreen(): ReactNode {
   const { dark } = useAppTheme();
   const records = useRecords();
+  const { data: invitations } = useInvitations();
   const cacheStatus = useRecordCacheStore(({ status }) => status);
   const cacheError = useRecordCacheStore(({ error }) => error);
   const firstName = useSessionStore(({ user }) => user?.displayName.trim().split(/\s+/)[0]);
@@ -45,6 +47,7 @@ export function HomeScreen(): ReactNode {
   });
   const salutation = getSalutation(getServices().clock.now().getHours());
   const hasRecords = records.length > 0;
+  const isHeroShown = !hasRecords && !invitations?.length;
 
   // A 402 is shown by the upgrade prompt.
   const limitCheckError =
@@ -53,11 +56,12 @@ export function HomeScreen(): ReactNode {
       : limitCheck.error;
 
   // The dark theme's tonal fill is too close to the hero card's color.
+  const heroButtonVariant = dark ? 'filled' : 'tonal';
   const newRecordButton = (
     <Button
       label="New record"
       icon="plus"
-      variant={dark && !hasRecords ? 'filled' : 'tonal'}
+      variant={isHeroShown ? heroButtonVariant : 'text'}
       isLoading={limitCheck.isPending}
       onPress={limitCheck.mutate}
     />
@@ -83,9 +87,9 @@ export function HomeScreen(): ReactNode {
       {!hasRecords && cacheStatus === 'error' && (
         <ErrorNotice error={cacheError} onRetry={syncRecords} />
       )}
-      {!hasRecords && cacheStatus === 'ready' && (
-        <FirstRecordCard>{newRecordButton}</FirstRecordCard>
-      )}
+      {!hasRecords &&
+        cacheStatus === 'ready' &&
+        (isHeroShown ? <FirstRecordCard>{newRecordButton}</FirstRecordCard> : newRecordButton)}
       <ErrorNotice error={limitCheckError} />
       <NotificationPermissionBanner />
       <NewRecordDialog isOpen={isNaming} onClose={() => setIsNaming(false)} />

@@ -11,6 +11,7 @@ import { LapsedPlanNotice } from '@/features/billing/components/LapsedPlanNotice
 import { ReprintNotice } from '@/features/exports/components/ReprintNotice';
 import { SuccessorPanel } from '@/features/handoff/components/SuccessorPanel';
 import { RecordKeyNotice } from '@/features/keys/components/RecordKeyNotice';
+import { OwnStaffPlanLink } from '@/features/staffPlans/components/OwnStaffPlanLink';
 import { LastSyncedText } from '@/features/sync/components/LastSyncedText';
 import { EmergencySheetButton } from '../components/EmergencySheetButton';
 import { FeatureTiles } from '../components/overview/FeatureTiles';
@@ -51,15 +52,19 @@ function RecordOverview({ record }: RecordOverviewProps): ReactNode {
     >
       <Card>
         <RecordIdentity record={record} />
+        {record.staffPlans.map((plan) => (
+          <OwnStaffPlanLink key={plan.id} record={record} plan={plan} />
+        ))}
         <EmergencySheetButton record={record} />
       </Card>
       {permissions.role === 'successor' && <SuccessorPanel record={record} />}
       {hasContent && <LapsedPlanNotice record={record} />}
       <RecordKeyNotice record={record} />
       <ReprintNotice record={record} />
-      {isOwner && <ReadinessCard record={record} />}
+      {isOwner && !record.badge && <ReadinessCard record={record} />}
       {isOwner && <WarningList record={record} />}
       {hasContent && <FeatureTiles record={record} />}
+      {isOwner && record.badge && <ReadinessCard record={record} />}
       <ScopeRows record={record} title="Essentials" scopes={ESSENTIAL_SCOPES} />
       <ScopeRows record={record} title="Daily life and the future" scopes={SECTION_KEYS} />
       <ToolRows record={record} />

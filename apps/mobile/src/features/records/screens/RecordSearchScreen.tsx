@@ -56,7 +56,7 @@ const SearchResults = memo(function SearchResults({
           <EmptyState
             icon="magnify-close"
             title="Nothing found"
-            message="Try a shorter or different word. Locked numbers are never searched."
+            message="Try a shorter or different word. Protected numbers are never searched."
           />
         ) : (
           <EmptyState

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { enqueueEdit } from '@/store/enqueueEdit';
@@ -56,9 +57,7 @@ export function ReminderForm({ record, reminder }: ReminderFormProps): ReactNode
   const footer = (
     <>
       {Object.keys(errors).length > 0 && (
-        <AppText variant="secondary" color="error" isCentered>
-          Check the marked fields above.
-        </AppText>
+        <Notice tone="error" message="Check the marked answers above." />
       )}
       <Button label="Save reminder" isDisabled={isFinished} onPress={handleSave} />
     </>
@@ -96,6 +95,7 @@ export function ReminderForm({ record, reminder }: ReminderFormProps): ReactNode
         <>
           <Button
             label="Delete reminder"
+            icon="trash-can-outline"
             variant="text"
             tone="error"
             onPress={() => setIsConfirmingDeletion(true)}

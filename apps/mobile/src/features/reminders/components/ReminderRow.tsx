@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
 import { useRecordViewReport } from '@/features/sync/hooks/useRecordViewReport';
 import { SPACING } from '@/theme/metrics';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import type { RecordReminder } from '../groupReminders';
 import { getUrgency, REMINDER_TYPE_ICONS } from '../reminderPresentation';
 
@@ -33,6 +34,7 @@ export function ReminderRow({
   onToggle,
 }: ReminderRowProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const { record, id, type, title, done } = reminder;
   // The Reminders tab shows record content outside a `RecordLoader`.
   useRecordViewReport(record);
@@ -41,20 +43,22 @@ export function ReminderRow({
   const description = showsRecordName ? `${record.name} · ${dueText}` : dueText;
   const typeLabel = REMINDER_TYPE_LABELS[type];
 
+  const toggle = canCompleteReminder(record.permissions, reminder) ? (
+    <Touchable
+      label={`${done ? 'Mark not done' : 'Mark done'}: ${title}`}
+      disabled={isToggleDisabled}
+      onPress={onToggle}
+      style={styles.toggle}
+    >
+      <Icon name={done ? 'check-circle' : 'circle-outline'} color="primary" size={28} />
+    </Touchable>
+  ) : (
+    <IconTile icon={REMINDER_TYPE_ICONS[type]} />
+  );
+
   return (
     <View style={styles.row}>
-      {canCompleteReminder(record.permissions, reminder) ? (
-        <Touchable
-          label={`${done ? 'Mark not done' : 'Mark done'}: ${title}`}
-          disabled={isToggleDisabled}
-          onPress={onToggle}
-          style={styles.toggle}
-        >
-          <Icon name={done ? 'check-circle' : 'circle-outline'} color="primary" size={28} />
-        </Touchable>
-      ) : (
-        <IconTile icon={REMINDER_TYPE_ICONS[type]} />
-      )}
+      {!isNarrowLayout && toggle}
       <Stack gap="xs" isFlexible>
         <Touchable
           label={`${title}, ${description}`}
@@ -69,9 +73,10 @@ export function ReminderRow({
             </AppText>
             <AppText variant="secondary">{description}</AppText>
           </View>
-          <Icon name="chevron-right" color="outline" />
+          {!isNarrowLayout && <Icon name="chevron-right" color="outline" />}
         </Touchable>
         <Row gap="xs" isWrapping>
+          {isNarrowLayout && toggle}
           {urgency && <StatusPill {...urgency} />}
           <StatusPill
             tone="neutral"

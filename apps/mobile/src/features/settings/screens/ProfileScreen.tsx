@@ -50,7 +50,7 @@ export function ProfileScreen(): ReactNode {
           title="Sign-in address"
           description={user?.email}
           icon="email-outline"
-          onPress={() => navigation.navigate('Security')}
+          onPress={() => navigation.navigate('SignInAddress')}
         />
       </RowCard>
     </Screen>

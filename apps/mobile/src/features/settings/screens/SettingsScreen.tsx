@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
       <Group title="Account">
         <RowCard>
           <ListRow
-            title="Security"
+            title="Sign-in and security"
             icon="shield-lock-outline"
             onPress={() => navigate('Security')}
           />

@@ -23,7 +23,7 @@ export function AcknowledgeButton({ record, plan }: StaffPlanProps): ReactNode {
   return (
     <>
       {firstLabel ? (
-        <Notice tone="warning" title="Just changed" message={firstLabel + suffix} />
+        <Notice tone="warning" isAnnounced title="Just changed" message={firstLabel + suffix} />
       ) : null}
       <ErrorNotice error={error} />
       <Button label="I have read this plan" icon="check" isLoading={isPending} onPress={mutate} />

@@ -1,8 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { type ReactNode } from 'react';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Stack } from '@/components/ui/Stack';
 import { deleteStaffPlan, type StaffPlanKey } from '@/services/api/endpoints/staffPlans';
 import { syncRecord } from '@/store/syncRecords';
@@ -21,60 +19,47 @@ export function DiscardActions({
   isSaved,
 }: DiscardActionsProps): ReactNode {
   const navigation = useNavigation();
-  const [openDialog, setOpenDialog] = useState<'discard' | 'delete' | null>(null);
-  const handleClose = (): void => setOpenDialog(null);
-  const deletion = useMutation({
-    mutationFn: () => deleteStaffPlan({ recordId, planId }),
-    onSuccess: async () => {
-      await syncRecord(recordId);
-      setPlanDraft(planId, undefined);
-      setNoteDraft(planId, undefined);
-      navigation.dispatch(StackActions.popTo('StaffPlans', { recordId }));
-    },
-  });
-  const handleDiscard = (): void => {
+
+  async function handleDelete(): Promise<void> {
+    await deleteStaffPlan({ recordId, planId });
+    await syncRecord(recordId);
+    setPlanDraft(planId, undefined);
+    setNoteDraft(planId, undefined);
+    navigation.dispatch(StackActions.popTo('StaffPlans', { recordId }));
+  }
+
+  function handleDiscard(): void {
     setPlanDraft(planId, undefined);
     navigation.goBack();
-  };
+  }
 
   return (
     <Stack gap="xxs">
       {hasDraft && (
-        <Button
+        <ConfirmButton
           label="Discard draft"
-          variant="text"
           tone="neutral"
-          onPress={() => setOpenDialog('discard')}
+          dialog={{
+            title: 'Discard this draft?',
+            message: 'Everything that you have not saved will be lost.',
+            confirmLabel: 'Discard',
+          }}
+          onConfirm={handleDiscard}
         />
       )}
       {isSaved && (
-        <Button
+        <ConfirmButton
           label="Delete plan"
-          variant="text"
-          tone="error"
-          onPress={() => setOpenDialog('delete')}
+          icon="trash-can-outline"
+          dialog={{
+            title: 'Delete this plan?',
+            message:
+              'Its tasks and all of its shift notes will be deleted, and staff will lose the access it gave them. The record does not change.',
+            confirmLabel: 'Delete plan and notes',
+          }}
+          onConfirm={handleDelete}
         />
       )}
-      <ConfirmDialog
-        isOpen={openDialog === 'discard'}
-        title="Discard this draft?"
-        message="Everything that you have not saved will be lost."
-        confirmLabel="Discard"
-        isDestructive
-        onConfirm={handleDiscard}
-        onClose={handleClose}
-      />
-      <ConfirmDialog
-        isOpen={openDialog === 'delete'}
-        title="Delete this plan?"
-        message="Its tasks and all of its shift notes will be deleted, and staff will lose the access it gave them. The record does not change."
-        confirmLabel="Delete plan and notes"
-        isDestructive
-        isLoading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={deletion.mutate}
-        onClose={handleClose}
-      />
     </Stack>
   );
 }

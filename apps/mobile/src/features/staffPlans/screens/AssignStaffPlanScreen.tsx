@@ -6,25 +6,26 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Row } from '@/components/ui/Row';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
-import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { NotSharedScreen } from '@/features/exports/components/NotSharedScreen';
+import { NotSharedScreen } from '@/features/records/components/NotSharedScreen';
 import {
   assignStaffPlan,
   unassignStaffPlan,
   type StaffPlanKey,
 } from '@/services/api/endpoints/staffPlans';
 import { syncRecord } from '@/store/syncRecords';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { StaffPlanLoader, type StaffPlanProps } from '../components/StaffPlanLoader';
 
 const SCREEN_TITLE = 'Assign to staff';
 
-function MemberCard({ record, plan, member }: StaffPlanProps & { member: Member }): ReactNode {
+function AssignmentRow({ record, plan, member }: StaffPlanProps & { member: Member }): ReactNode {
+  const isNarrowLayout = useIsNarrowLayout();
   const name = getMemberName(member);
   const isAssigned = plan.assignments.some(({ memberId }) => memberId === member.id);
   const sendRequest = isAssigned ? unassignStaffPlan : assignStaffPlan;
@@ -33,28 +34,30 @@ function MemberCard({ record, plan, member }: StaffPlanProps & { member: Member 
     onSuccess: () => syncRecord(record.id),
   });
   const label = isAssigned ? 'Stop sharing' : 'Assign';
+  const button = (
+    <Button
+      label={label}
+      accessibilityLabel={`${label}, ${name}`}
+      variant="tonal"
+      tone={isAssigned ? 'neutral' : 'primary'}
+      isCompact
+      isLoading={isPending}
+      onPress={mutate}
+    />
+  );
   return (
-    <Card>
-      <Row>
-        <Avatar name={name} />
-        <Stack gap="xxs" isFlexible>
-          <AppText variant="cardTitle">{name}</AppText>
-          {isAssigned && <StatusPill label="Has this plan" tone="success" icon="check" />}
-          {member.state === 'invited' && (
-            <AppText variant="secondary">Can read it after accepting your invitation</AppText>
-          )}
-        </Stack>
-      </Row>
+    <ListRow
+      title={name}
+      description={
+        member.state === 'invited' ? 'Can read it after accepting your invitation' : undefined
+      }
+      leading={<Avatar name={name} size={40} />}
+      trailing={!isNarrowLayout && button}
+    >
+      {isAssigned && <StatusPill label="Has this plan" tone="success" icon="check" />}
       <ErrorNotice error={error} />
-      <Button
-        label={label}
-        accessibilityLabel={`${label}, ${name}`}
-        variant="tonal"
-        tone={isAssigned ? 'neutral' : 'primary'}
-        isLoading={isPending}
-        onPress={mutate}
-      />
-    </Card>
+      {isNarrowLayout && button}
+    </ListRow>
   );
 }
 
@@ -82,12 +85,13 @@ function AssignStaffPlan({ record, plan }: StaffPlanProps): ReactNode {
         Assigning “{plan.fields.title}” shares exactly what its preview shows, and its shift notes.
         Staff are asked to read it again whenever it changes.
       </AppText>
-      <Stack>
-        {members.map((member) => (
-          <MemberCard key={member.id} record={record} plan={plan} member={member} />
-        ))}
-      </Stack>
-      {members.length === 0 && (
+      {members.length > 0 ? (
+        <RowCard>
+          {members.map((member) => (
+            <AssignmentRow key={member.id} record={record} plan={plan} member={member} />
+          ))}
+        </RowCard>
+      ) : (
         <EmptyState
           icon="account-group-outline"
           title="Nobody is in the circle yet"

@@ -7,9 +7,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
@@ -48,20 +48,18 @@ function ShiftNotes({ record, plan }: StaffPlanProps): ReactNode {
       <Stack>
         {notes?.map(({ id, authorName, createdAt, text }) => (
           <Card key={id}>
-            <Row>
-              <Avatar name={authorName} size={40} />
-              <Stack gap="xxs" isFlexible>
-                <AppText variant="label">{authorName}</AppText>
-                <AppText variant="caption">{formatDateTime(createdAt)}</AppText>
-              </Stack>
-            </Row>
+            <CardHeading
+              leading={<Avatar name={authorName} />}
+              title={authorName}
+              message={formatDateTime(createdAt)}
+            />
             <AppText selectable>{text}</AppText>
           </Card>
         ))}
       </Stack>
       {query.hasNextPage && (
         <Button
-          label="Show older notes"
+          label="Show earlier notes"
           variant="text"
           isLoading={query.isFetchingNextPage}
           onPress={query.fetchNextPage}

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { LapsedPlanNotice } from '@/features/billing/components/LapsedPlanNotice';
-import { NotSharedScreen } from '@/features/exports/components/NotSharedScreen';
+import { NotSharedScreen } from '@/features/records/components/NotSharedScreen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import type { StaffPlanKey } from '@/services/api/endpoints/staffPlans';
 import { DiscardActions } from '../components/DiscardActions';

@@ -4,7 +4,7 @@ import { buildStaffPlanDocument } from '@kinrelay/shared/staffPlans/staffPlanDoc
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Notice } from '@/components/ui/Notice';
 import { DocumentHeaderCard } from '@/features/exports/components/DocumentHeaderCard';
 import { DocumentScreen } from '@/features/exports/components/DocumentScreen';
@@ -38,16 +38,11 @@ function StaffPlanView({ record, plan }: StaffPlanProps): ReactNode {
       title={SCREEN_TITLE}
       recordId={record.id}
       sections={document.sections}
-      shortcutLabels={{
-        protocols: 'Rescue',
-        tasks: 'Tasks',
-        contacts: 'Calls',
-        medications: 'Medications',
-      }}
+      hasShortcuts
       footnote={document.disclaimer}
       endAction={needsAcknowledgement && shareButton}
       headerAction={
-        isOwner && <Button label="Edit" variant="text" isCompact onPress={handleEdit} />
+        isOwner && <HeaderButton label="Edit" icon="pencil-outline" onPress={handleEdit} />
       }
       footer={
         needsAcknowledgement ? <AcknowledgeButton record={record} plan={plan} /> : shareButton

@@ -160,7 +160,7 @@ describe('ShiftNotesScreen', () => {
   it('loads older notes', async () => {
     await renderNotes();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Show older notes' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Show earlier notes' }));
 
     expect(await screen.findByText('Older note')).toBeOnTheScreen();
   });

@@ -1,7 +1,6 @@
 import type { QueuedEdit } from '@kinrelay/shared/sync/queuedEdits';
-import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { type ReactNode } from 'react';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { discardEdit } from '../store/editDecisions';
 
 interface DiscardEditButtonProps {
@@ -10,26 +9,18 @@ interface DiscardEditButtonProps {
 }
 
 export function DiscardEditButton({ entry, label }: DiscardEditButtonProps): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        label={label}
-        accessibilityLabel={`${label}: ${entry.title}`}
-        variant="text"
-        tone="neutral"
-        isCompact
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Discard your change?"
-        message={`Your unsent change, “${entry.title}”, exists only on this phone and cannot be brought back.`}
-        confirmLabel="Discard change"
-        isDestructive
-        onConfirm={() => discardEdit(entry)}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmButton
+      label={label}
+      accessibilityLabel={`${label}: ${entry.title}`}
+      tone="neutral"
+      isCompact
+      dialog={{
+        title: 'Discard your change?',
+        message: `Your unsent change, “${entry.title}”, exists only on this phone and cannot be brought back.`,
+        confirmLabel: 'Discard change',
+      }}
+      onConfirm={() => discardEdit(entry)}
+    />
   );
 }

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
-import { Stack } from '@/components/ui/Stack';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { formatChangeCount } from '../formatChangeCount';
 import { useSyncAlert, type SyncSummary } from '../hooks/useSyncAlert';
 
@@ -32,15 +29,7 @@ export function SyncSummaryCard({ pendingCount }: SyncSummaryCardProps): ReactNo
   const { tone, icon, title, explanation } = useSyncAlert() ?? getQueueSummary(pendingCount);
   return (
     <Card>
-      <Row>
-        <IconTile icon={icon} tone={tone} size={48} />
-        <Stack gap="xxs" isFlexible>
-          <AppText variant="cardTitle" isHeading>
-            {title}
-          </AppText>
-          <AppText variant="secondary">{explanation}</AppText>
-        </Stack>
-      </Row>
+      <CardHeading icon={icon} tone={tone} title={title} message={explanation} />
     </Card>
   );
 }

@@ -1,10 +1,9 @@
 import { canReadScope } from '@kinrelay/shared/members/permissions';
-import { NOT_SHARED_TEXT } from '@kinrelay/shared/records/formatFields';
 import type { RecordScope } from '@kinrelay/shared/records/scopes';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { NotSharedScreen } from '@/features/records/components/NotSharedScreen';
 import { RecordLoader } from '@/features/records/components/RecordLoader';
 import { VersionList } from '../components/VersionList';
 
@@ -22,13 +21,7 @@ export function ItemHistoryScreen({
             <VersionList record={record} scope={scope} itemId={itemId} />
           </Screen>
         ) : (
-          <Screen title={TITLE}>
-            <EmptyState
-              icon="lock-outline"
-              title={NOT_SHARED_TEXT}
-              message={`Ask ${record.ownerName} if you need this part of the record.`}
-            />
-          </Screen>
+          <NotSharedScreen title={TITLE} ownerName={record.ownerName} />
         )
       }
     </RecordLoader>

@@ -36,7 +36,7 @@ async function sendReminder(context: TransactionContext, ownerId: string): Promi
     kind: 'check_in_due',
     title: missedCount === 1 ? 'Time to check in' : 'Your check-in is overdue',
     paragraphs: [
-      `Your check-in was due on ${formatZonedDateTime(nextDueAt, owner.timeZone)}. Open Kinrelay and tap “I'm here”.`,
+      `Your check-in was due on ${formatZonedDateTime(nextDueAt, owner.timeZone)}. Open Kinrelay and tap “I’m here”.`,
       'If you do not, your hand-off rules will give a successor access to the whole record.',
     ],
     linkPath: 'check-in',

@@ -8,13 +8,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CallButton } from '@/components/ui/CallButton';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { SelectField } from '@/components/ui/SelectField';
 import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { SensitiveField } from '@/features/keys/components/SensitiveField';
 import { MIN_CONTROL_HEIGHT, MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { useDraftField, type Editor, type RowLocation } from '../../hooks/useDraftField';
 import { DateField } from '../DateField';
-import { SelectField } from './SelectField';
 import { TimeZoneField } from './TimeZoneField';
 
 const MAX_INLINE_OPTION_COUNT = 4;

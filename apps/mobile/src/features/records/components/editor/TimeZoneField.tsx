@@ -4,9 +4,9 @@ import moment from 'moment-timezone';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import type { FieldProps } from '@/components/ui/FieldFrame';
+import type { Option } from '@/components/ui/OptionList';
+import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
-import type { Option } from './OptionList';
-import { SelectField } from './SelectField';
 
 const SUGGESTED_TIME_ZONES = [
   'America/New_York',

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { OpenDrillLink } from '@/features/drills/components/OpenDrillLink';
+import { EmergencyRequestLink } from '@/features/handoff/components/EmergencyRequestLink';
 import { NextReminderLine } from '@/features/reminders/components/NextReminderLine';
+import { OwnStaffPlanLink } from '@/features/staffPlans/components/OwnStaffPlanLink';
 import { getRecordStatus } from '../../getRecordStatus';
 import { EmergencySheetButton } from '../EmergencySheetButton';
 import { RecordIdentity } from '../RecordIdentity';
@@ -15,7 +18,8 @@ interface RecordCardProps {
 
 export function RecordCard({ record }: RecordCardProps): ReactNode {
   const navigation = useNavigation();
-  const routeName = record.permissions.isReleased ? 'StartHere' : 'RecordOverview';
+  const { role, isReleased } = record.permissions;
+  const routeName = isReleased ? 'StartHere' : 'RecordOverview';
   return (
     <Card>
       <Touchable
@@ -24,6 +28,11 @@ export function RecordCard({ record }: RecordCardProps): ReactNode {
       >
         <RecordIdentity record={record} trailing={<Icon name="chevron-right" color="outline" />} />
       </Touchable>
+      {record.staffPlans.map((plan) => (
+        <OwnStaffPlanLink key={plan.id} record={record} plan={plan} />
+      ))}
+      {role === 'successor' && !isReleased && <EmergencyRequestLink record={record} />}
+      {role === 'successor' && <OpenDrillLink record={record} />}
       <NextReminderLine record={record} />
       <EmergencySheetButton record={record} />
     </Card>

@@ -41,10 +41,12 @@ export function ToolRows({ record }: ToolRowsProps): ReactNode {
     },
     {
       routeName: 'Drill',
-      title: 'Drill',
-      description: 'Rehearse with your successor',
-      icon: 'timer-outline',
-      isVisible: isOwner,
+      title: 'Yearly drill',
+      description: isOwner
+        ? 'Rehearse with your successor'
+        : 'Practice finding what you would need',
+      icon: 'clipboard-check-outline',
+      isVisible: isOwner || permissions.role === 'successor',
     },
     {
       routeName: 'AuditLog',

@@ -1,29 +1,29 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Dialog } from '@/components/ui/Dialog';
-import type { FieldProps } from '@/components/ui/FieldFrame';
-import { PickerField } from '@/components/ui/PickerField';
+import { Dialog } from './Dialog';
+import type { FieldProps } from './FieldFrame';
+import { PickerField } from './PickerField';
 import { OptionList, type Option } from './OptionList';
 
-interface SelectFieldProps extends FieldProps {
-  options: Option[];
-  value: string | null;
+interface SelectFieldProps<Value> extends FieldProps {
+  options: Option<Value>[];
+  value: Value | null | undefined;
   valueText: string;
-  onChange: (value: string) => void;
+  onChange: (value: Value) => void;
   onClear?: () => void;
   /** Shown in the dialog above the options. */
   children?: ReactNode;
 }
 
 /** A choice among too many options to show in the form. */
-export function SelectField({
+export function SelectField<Value>({
   options,
   value,
   valueText,
   onChange,
   children,
   ...fieldProps
-}: SelectFieldProps): ReactNode {
+}: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function handleOpen(): void {
@@ -31,7 +31,7 @@ export function SelectField({
     setIsOpen(true);
   }
 
-  function handleChange(chosenValue: string): void {
+  function handleChange(chosenValue: Value): void {
     setIsOpen(false);
     onChange(chosenValue);
   }

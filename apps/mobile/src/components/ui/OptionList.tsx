@@ -1,26 +1,31 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { useFieldLabel } from '@/components/ui/useFieldLabel';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { useFieldLabel } from './useFieldLabel';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-export interface Option {
-  value: string;
+export interface Option<Value = string> {
+  value: Value;
   label: string;
 }
 
-interface OptionListProps {
+interface OptionListProps<Value> {
   label: string;
-  options: Option[];
-  value: string | null;
-  onChange: (value: string) => void;
+  options: Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
 }
 
 /** Radio buttons as full-width rows, for a dialog. */
-export function OptionList({ label, options, value, onChange }: OptionListProps): ReactNode {
+export function OptionList<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionListProps<Value>): ReactNode {
   const { colors } = useAppTheme();
   const groupLabel = useFieldLabel(label);
   return (
@@ -29,7 +34,7 @@ export function OptionList({ label, options, value, onChange }: OptionListProps)
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.value}
+            key={option.label}
             role="radio"
             label={option.label}
             aria-checked={isSelected}
@@ -53,7 +58,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    padding: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
 });
