@@ -1,16 +1,21 @@
 import { canReadDocument, canWriteDocument } from '@kinrelay/shared/documents/documentPermissions';
 import type { VaultDocument } from '@kinrelay/shared/documents/documentSchemas';
 import { and, desc, eq, isNotNull, ne, not, or, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
-import type { QueryContext } from '../../database/runInTransaction';
+import {
+  buildJsonObject,
+  decryptJsonRow,
+  selectJsonRows,
+  type RowsOf,
+} from '../../database/jsonRows';
+import type { KeyRing } from '../../services/encryption/KeyRing';
 import type { RecordAccess } from '../records/resolveRecordAccess';
 import { documents } from './tables';
 
-const getDocumentsQuery = definePreparedQuery((database) =>
-  database
-    .select({
+export const DOCUMENT_ROWS = selectJsonRows({
+  columns: {
+    content: documents.content,
+    columns: buildJsonObject({
       id: documents.id,
-      content: documents.content,
       category: documents.category,
       sectionKey: documents.sectionKey,
       expiresOn: documents.expiresOn,
@@ -21,33 +26,34 @@ const getDocumentsQuery = definePreparedQuery((database) =>
       rejectionReason: documents.rejectionReason,
       hasPreview: isNotNull(documents.previewFileKey).mapWith(Boolean),
       createdAt: documents.createdAt,
-    })
-    .from(documents)
-    .where(
-      and(
-        eq(documents.recordId, sql.placeholder('recordId')),
-        or(not(documents.isPhoto), ne(documents.scanState, 'clean'))
-      )
-    )
-    .orderBy(desc(documents.position))
-    .prepare('select_documents')
-);
+    }),
+  },
+  orderBy: [desc(documents.position)],
+  addSource: (select) =>
+    select
+      .from(documents)
+      .where(
+        and(
+          eq(documents.recordId, sql.placeholder('recordId')),
+          or(not(documents.isPhoto), ne(documents.scanState, 'clean'))
+        )
+      ),
+});
 
 /** Lists newest first. A rejected document is listed only for those who could replace it. */
-export async function listDocuments(
-  { database, keyRing }: QueryContext,
-  { recordId, permissions }: RecordAccess
-): Promise<VaultDocument[]> {
-  const rows = await getDocumentsQuery(database).execute({ recordId });
+export function listDocuments(
+  keyRing: KeyRing,
+  { permissions }: RecordAccess,
+  rows: RowsOf<typeof DOCUMENT_ROWS>
+): VaultDocument[] {
   return rows
-    .filter((row) =>
-      row.scanState === 'rejected'
-        ? canWriteDocument(permissions, row)
-        : canReadDocument(permissions, row)
+    .filter(({ columns }) =>
+      columns.scanState === 'rejected'
+        ? canWriteDocument(permissions, columns)
+        : canReadDocument(permissions, columns)
     )
-    .map(({ content, createdAt, ...columns }) => ({
+    .map(({ columns, content }) => ({
       ...columns,
-      ...keyRing.decrypt({ id: columns.id, content }),
-      createdAt: createdAt.toISOString(),
+      ...decryptJsonRow(keyRing, { id: columns.id, content }),
     }));
 }

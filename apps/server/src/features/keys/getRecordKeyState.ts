@@ -1,8 +1,7 @@
 import type { KeyRecipient, RecordKeyState } from '@kinrelay/shared/keys/keySchemas';
 import { canReadWholeRecord } from '@kinrelay/shared/members/permissions';
-import type { Dependencies } from '../../dependencies';
 import type { RecordAccess } from '../records/resolveRecordAccess';
-import { listEntitledUsers, type EntitledUser } from './listEntitledUsers';
+import type { EntitledUser } from './listEntitledUsers';
 
 function listPendingRecipients(entitledUsers: EntitledUser[]): KeyRecipient[] {
   return entitledUsers.flatMap(
@@ -11,11 +10,10 @@ function listPendingRecipients(entitledUsers: EntitledUser[]): KeyRecipient[] {
   );
 }
 
-export async function getRecordKeyState(
-  dependencies: Dependencies,
-  { recordId, caller, permissions }: RecordAccess
-): Promise<RecordKeyState> {
-  const entitledUsers = await listEntitledUsers(dependencies, recordId, dependencies.clock.now());
+export function getRecordKeyState(
+  { caller, permissions }: RecordAccess,
+  entitledUsers: EntitledUser[]
+): RecordKeyState {
   const wrappedKey = entitledUsers.find(({ userId }) => userId === caller.userId)?.wrappedKey;
   return {
     keyVersion: entitledUsers[0]?.keyVersion ?? 0,

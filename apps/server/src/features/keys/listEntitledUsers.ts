@@ -1,5 +1,5 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
+import { defineJsonRowsQuery, selectJsonRows, subqueryBuilder } from '../../database/jsonRows';
 import type { QueryContext } from '../../database/runInTransaction';
 import { users } from '../auth/tables';
 import { isMemberActive } from '../members/isMemberActive';
@@ -17,40 +17,43 @@ export interface EntitledUser {
   keyVersion: number;
 }
 
-const getEntitledUsersQuery = definePreparedQuery((database) => {
-  const recordId = sql.placeholder('recordId');
-  const memberUserIds = database
-    .select({ userId: members.userId })
-    .from(members)
-    .where(
-      and(
-        eq(members.recordId, recordId),
-        isMemberActive(sql.placeholder('now')),
-        or(eq(members.role, 'successor'), eq(members.canReadSensitive, true))
-      )
-    );
-  const ownerId = database
-    .select({ userId: careRecords.ownerId })
-    .from(careRecords)
-    .where(eq(careRecords.id, recordId));
-  return database
-    .select({
-      userId: users.id,
-      displayName: users.displayName,
-      publicKey: users.publicKey,
-      wrappedKey: wrappedKeys.wrappedKey,
-      needsConfirmation: sql<boolean>`${wrappedKeys.userId} IS NOT NULL AND ${wrappedKeys.wrappedKey} IS NULL`,
-      keyVersion: sql<number>`coalesce(${recordKeys.keyVersion}, 0)`,
-    })
-    .from(users)
-    .leftJoin(recordKeys, eq(recordKeys.recordId, recordId))
-    .leftJoin(
-      wrappedKeys,
-      and(eq(wrappedKeys.recordId, recordId), eq(wrappedKeys.userId, users.id))
+const RECORD_ID = sql.placeholder('recordId');
+const MEMBER_USER_IDS = subqueryBuilder
+  .select({ userId: members.userId })
+  .from(members)
+  .where(
+    and(
+      eq(members.recordId, RECORD_ID),
+      isMemberActive(sql.placeholder('now')),
+      or(eq(members.role, 'successor'), eq(members.canReadSensitive, true))
     )
-    .where(inArray(users.id, memberUserIds.unionAll(ownerId)))
-    .prepare('select_entitled_users');
+  );
+const OWNER_ID = subqueryBuilder
+  .select({ userId: careRecords.ownerId })
+  .from(careRecords)
+  .where(eq(careRecords.id, RECORD_ID));
+
+export const ENTITLED_USER_ROWS = selectJsonRows({
+  columns: {
+    userId: users.id,
+    displayName: users.displayName,
+    publicKey: users.publicKey,
+    wrappedKey: wrappedKeys.wrappedKey,
+    needsConfirmation: sql<boolean>`${wrappedKeys.userId} IS NOT NULL AND ${wrappedKeys.wrappedKey} IS NULL`,
+    keyVersion: sql<number>`coalesce(${recordKeys.keyVersion}, 0)`,
+  },
+  addSource: (select) =>
+    select
+      .from(users)
+      .leftJoin(recordKeys, eq(recordKeys.recordId, RECORD_ID))
+      .leftJoin(
+        wrappedKeys,
+        and(eq(wrappedKeys.recordId, RECORD_ID), eq(wrappedKeys.userId, users.id))
+      )
+      .where(inArray(users.id, MEMBER_USER_IDS.unionAll(OWNER_ID))),
 });
+
+const queryEntitledUsers = defineJsonRowsQuery('select_entitled_users', ENTITLED_USER_ROWS);
 
 /** Lists the owner and every active member for whom the record key may be wrapped. */
 export function listEntitledUsers(
@@ -58,5 +61,5 @@ export function listEntitledUsers(
   recordId: string,
   now: Date
 ): Promise<EntitledUser[]> {
-  return getEntitledUsersQuery(database).execute({ recordId, now });
+  return queryEntitledUsers(database, { recordId, now });
 }

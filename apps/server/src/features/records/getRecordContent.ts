@@ -1,13 +1,20 @@
 import type { ItemList, RecordContent, RecordItem } from '@kinrelay/shared/records/recordContent';
 import { isListScope, LIST_SCOPES, type RecordScope } from '@kinrelay/shared/records/scopes';
-import { eq, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import {
+  decryptJsonRow,
+  defineJsonRowsQuery,
+  selectJsonRows,
+  type RowsOf,
+} from '../../database/jsonRows';
 import type { QueryContext } from '../../database/runInTransaction';
+import type { KeyRing } from '../../services/encryption/KeyRing';
 import { users } from '../auth/tables';
 import { careRecords, LIST_TABLES, safetyFlags, sections } from './tables';
 
-/** Reads the rows of all eight content tables in one statement. */
-const getItemsQuery = definePreparedQuery((database) => {
+/** The rows of all eight content tables. */
+function buildItemUnion(): SQL {
   const recordId = sql.placeholder('recordId');
   const columns = sql`id, content, updated_at, updated_by`;
   const selects = [
@@ -19,27 +26,32 @@ const getItemsQuery = definePreparedQuery((database) => {
         sql`SELECT ${scope}, position, NULL, ${columns} FROM ${LIST_TABLES[scope]} WHERE record_id = ${recordId}`
     ),
   ];
-  return database
-    .select({
-      scope: sql<RecordScope>`item.scope`,
-      noneKnownScopes: sql<string[] | null>`item.none_known_scopes`,
-      id: sql<string>`item.id`,
-      content: sql`item.content`.mapWith(careRecords.content),
-      updatedAt: sql`item.updated_at`.mapWith(careRecords.updatedAt),
-      updatedByName: users.displayName,
-    })
-    .from(sql`(${sql.join(selects, sql` UNION ALL `)}) AS item`)
-    .leftJoin(users, eq(users.id, sql`item.updated_by`))
-    .orderBy(sql`item.position`)
-    .prepare('select_record_items');
+  return sql.join(selects, sql` UNION ALL `);
+}
+
+/** Types the columns that the union has in common with `care_records`. */
+const items = alias(careRecords, 'items');
+
+export const ITEM_ROWS = selectJsonRows({
+  columns: {
+    scope: sql<RecordScope>`items.scope`,
+    noneKnownScopes: sql<string[] | null>`items.none_known_scopes`,
+    id: items.id,
+    content: items.content,
+    updatedAt: items.updatedAt,
+    updatedByName: sql<string | null>`${users.displayName}`,
+  },
+  orderBy: [sql`items.position`],
+  addSource: (select) =>
+    select.from(sql`(${buildItemUnion()}) AS items`).leftJoin(users, eq(users.id, items.updatedBy)),
 });
 
-/** Returns the whole content. Pass it through `filterRecordContent` before it reaches a caller. */
-export async function getRecordContent(
-  { database, keyRing }: QueryContext,
-  recordId: string
-): Promise<RecordContent> {
-  const rows = await getItemsQuery(database).execute({ recordId });
+const queryItemRows = defineJsonRowsQuery('select_record_items', ITEM_ROWS);
+
+export function decodeRecordContent(
+  keyRing: KeyRing,
+  rows: RowsOf<typeof ITEM_ROWS>
+): RecordContent {
   const noneKnownScopes = rows.find((row) => row.scope === 'identity')?.noneKnownScopes ?? [];
 
   const forms: Record<string, RecordItem> = {};
@@ -49,8 +61,8 @@ export async function getRecordContent(
   }
   for (const row of rows) {
     const item = {
-      fields: keyRing.decrypt(row),
-      updatedAt: row.updatedAt.toISOString(),
+      fields: decryptJsonRow(keyRing, row),
+      updatedAt: row.updatedAt,
       updatedByName: row.updatedByName,
     };
     if (isListScope(row.scope)) {
@@ -60,4 +72,12 @@ export async function getRecordContent(
     }
   }
   return { forms, lists };
+}
+
+/** Returns the whole content. Pass it through `filterRecordContent` before it reaches a caller. */
+export async function getRecordContent(
+  { database, keyRing }: QueryContext,
+  recordId: string
+): Promise<RecordContent> {
+  return decodeRecordContent(keyRing, await queryItemRows(database, { recordId }));
 }

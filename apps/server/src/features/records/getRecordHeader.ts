@@ -1,8 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/definePreparedQuery';
 import type { QueryContext } from '../../database/runInTransaction';
-import { NotFoundError } from '../../http/errors';
+import type { KeyRing } from '../../services/encryption/KeyRing';
 import { users } from '../auth/tables';
+import { getRecordRow } from './getRecordRow';
 import { careRecords } from './tables';
 
 /** The facts about a record that are not health details. */
@@ -17,27 +18,24 @@ export interface RecordHeader {
   reviewedAt: string | null;
 }
 
+export const HEADER_COLUMNS = { record: careRecords, ownerName: users.displayName };
+
 const getHeaderQuery = definePreparedQuery((database) =>
   database
-    .select({ record: careRecords, ownerName: users.displayName })
+    .select(HEADER_COLUMNS)
     .from(careRecords)
     .innerJoin(users, eq(users.id, careRecords.ownerId))
     .where(eq(careRecords.id, sql.placeholder('recordId')))
     .prepare('select_record_header')
 );
 
-export async function getRecordHeader(
-  { database, keyRing }: QueryContext,
-  recordId: string
-): Promise<RecordHeader> {
-  const [row] = await getHeaderQuery(database).execute({ recordId });
-  if (!row) {
-    throw new NotFoundError('record_not_found', `recordId ${recordId} was deleted`);
-  }
-  const { record, ownerName } = row;
+export function decodeRecordHeader(
+  keyRing: KeyRing,
+  { record, ownerName }: { record: typeof careRecords.$inferSelect; ownerName: string }
+): RecordHeader {
   const { name, timeZone } = keyRing.decrypt(record);
   return {
-    id: recordId,
+    id: record.id,
     name: String(name),
     timeZone: String(timeZone),
     ownerId: record.ownerId,
@@ -46,4 +44,12 @@ export async function getRecordHeader(
     createdAt: record.createdAt.toISOString(),
     reviewedAt: record.reviewedAt?.toISOString() ?? null,
   };
+}
+
+export async function getRecordHeader(
+  { database, keyRing }: QueryContext,
+  recordId: string
+): Promise<RecordHeader> {
+  const rows = await getHeaderQuery(database).execute({ recordId });
+  return decodeRecordHeader(keyRing, getRecordRow(rows, recordId));
 }

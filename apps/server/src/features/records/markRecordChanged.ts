@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/definePreparedQuery';
 import type { TransactionContext } from '../../database/runInTransaction';
-import { NotFoundError } from '../../http/errors';
 import { idempotencyKeys } from '../sync/tables';
+import { getRecordRow } from './getRecordRow';
 import { careRecords } from './tables';
 
 const getRevisionUpdates = definePreparedQuery((database) => {
@@ -34,11 +34,9 @@ const getRevisionUpdates = definePreparedQuery((database) => {
 function publishChange<Row>(
   { pushEvents }: TransactionContext,
   recordId: string,
-  updatedRow: Row | undefined
+  updatedRows: Row[]
 ): Row {
-  if (!updatedRow) {
-    throw new NotFoundError('record_not_found', `recordId ${recordId} was deleted`);
-  }
+  const updatedRow = getRecordRow(updatedRows, recordId);
   pushEvents.push({ type: 'record_changed', recordId });
   return updatedRow;
 }
@@ -51,8 +49,8 @@ export async function markRecordChanged(
   context: TransactionContext,
   recordId: string
 ): Promise<number> {
-  const [row] = await getRevisionUpdates(context.database).withoutKey.execute({ recordId });
-  return publishChange(context, recordId, row).revision;
+  const rows = await getRevisionUpdates(context.database).withoutKey.execute({ recordId });
+  return publishChange(context, recordId, rows).revision;
 }
 
 /** `markRecordChanged` that also stores `idempotencyKey`, in the same round trip. */
@@ -61,9 +59,9 @@ export async function markRecordChangedWithKey(
   recordId: string,
   idempotencyKey: string
 ): Promise<{ revision: number; isNewKey: boolean }> {
-  const [row] = await getRevisionUpdates(context.database).withKey.execute({
+  const rows = await getRevisionUpdates(context.database).withKey.execute({
     recordId,
     idempotencyKey,
   });
-  return publishChange(context, recordId, row);
+  return publishChange(context, recordId, rows);
 }

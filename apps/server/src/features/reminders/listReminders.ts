@@ -1,28 +1,37 @@
 import { canReadReminder } from '@kinrelay/shared/reminders/reminderPermissions';
 import type { Reminder } from '@kinrelay/shared/reminders/reminderSchemas';
 import { eq, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
-import type { QueryContext } from '../../database/runInTransaction';
+import { decryptJsonRow, selectJsonRows, type RowsOf } from '../../database/jsonRows';
+import type { KeyRing } from '../../services/encryption/KeyRing';
 import type { RecordAccess } from '../records/resolveRecordAccess';
-import { decodeReminder } from './reminderRows';
 import { reminders } from './tables';
 
-const getRemindersQuery = definePreparedQuery((database) => {
-  const { id, type, dueAt, repeat, linkedId, scope, isSensitive, done, content } = reminders;
-  return database
-    .select({ id, type, dueAt, repeat, linkedId, scope, isSensitive, done, content })
-    .from(reminders)
-    .where(eq(reminders.recordId, sql.placeholder('recordId')))
-    .orderBy(dueAt, id)
-    .prepare('select_reminders');
+export const REMINDER_ROWS = selectJsonRows({
+  columns: {
+    id: reminders.id,
+    type: reminders.type,
+    dueAt: reminders.dueAt,
+    repeat: reminders.repeat,
+    linkedId: reminders.linkedId,
+    scope: reminders.scope,
+    isSensitive: reminders.isSensitive,
+    done: reminders.done,
+    content: reminders.content,
+  },
+  orderBy: [reminders.dueAt, reminders.id],
+  addSource: (select) =>
+    select.from(reminders).where(eq(reminders.recordId, sql.placeholder('recordId'))),
 });
 
-export async function listReminders(
-  { database, keyRing }: QueryContext,
-  { recordId, permissions }: RecordAccess
-): Promise<Reminder[]> {
-  const rows = await getRemindersQuery(database).execute({ recordId });
+export function listReminders(
+  keyRing: KeyRing,
+  { permissions }: RecordAccess,
+  rows: RowsOf<typeof REMINDER_ROWS>
+): Reminder[] {
   return rows
     .filter((row) => canReadReminder(permissions, row))
-    .map((row) => decodeReminder(keyRing, row));
+    .map(({ isSensitive, content, ...columns }) => ({
+      ...columns,
+      ...decryptJsonRow(keyRing, { id: columns.id, content }),
+    }));
 }

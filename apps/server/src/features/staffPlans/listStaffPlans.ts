@@ -2,44 +2,61 @@ import { getMemberName } from '@kinrelay/shared/members/memberStatus';
 import { canReadWholeRecord } from '@kinrelay/shared/members/permissions';
 import type { StaffPlan } from '@kinrelay/shared/staffPlans/staffPlanSchemas';
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
+import {
+  buildJsonObject,
+  buildNullableJsonObject,
+  decryptJsonRow,
+  defineJsonRowsQuery,
+  selectJsonRows,
+  type RowsOf,
+} from '../../database/jsonRows';
 import type { QueryContext } from '../../database/runInTransaction';
 import { NotFoundError } from '../../http/errors';
+import type { KeyRing } from '../../services/encryption/KeyRing';
 import { users } from '../auth/tables';
 import { members } from '../members/tables';
 import type { RecordAccess } from '../records/resolveRecordAccess';
 import { staffPlanAssignments, staffPlans } from './tables';
 
-const getPlansQuery = definePreparedQuery((database) =>
-  database
-    .select({
-      plan: { id: staffPlans.id, content: staffPlans.content, version: staffPlans.version },
-      assignment: { id: staffPlanAssignments.id, content: staffPlanAssignments.content },
-      member: { id: members.id, email: members.email },
-      displayName: users.displayName,
-    })
-    .from(staffPlans)
-    .leftJoin(staffPlanAssignments, eq(staffPlanAssignments.planId, staffPlans.id))
-    .leftJoin(
-      members,
-      and(eq(members.id, staffPlanAssignments.memberId), sql`${members.state} <> 'revoked'`)
-    )
-    .leftJoin(users, eq(users.id, members.userId))
-    .where(eq(staffPlans.recordId, sql.placeholder('recordId')))
-    .orderBy(staffPlans.createdAt, staffPlans.id, members.invitedAt)
-    .prepare('select_staff_plans')
-);
+export const STAFF_PLAN_ROWS = selectJsonRows({
+  columns: {
+    plan: buildJsonObject({
+      id: staffPlans.id,
+      content: staffPlans.content,
+      version: staffPlans.version,
+    }),
+    assignment: buildNullableJsonObject(staffPlanAssignments.id, {
+      id: staffPlanAssignments.id,
+      content: staffPlanAssignments.content,
+    }),
+    member: buildNullableJsonObject(members.id, { id: members.id, email: members.email }),
+    displayName: sql<string | null>`${users.displayName}`,
+  },
+  orderBy: [staffPlans.createdAt, staffPlans.id, members.invitedAt],
+  addSource: (select) =>
+    select
+      .from(staffPlans)
+      .leftJoin(staffPlanAssignments, eq(staffPlanAssignments.planId, staffPlans.id))
+      .leftJoin(
+        members,
+        and(eq(members.id, staffPlanAssignments.memberId), sql`${members.state} <> 'revoked'`)
+      )
+      .leftJoin(users, eq(users.id, members.userId))
+      .where(eq(staffPlans.recordId, sql.placeholder('recordId'))),
+});
+
+const queryStaffPlanRows = defineJsonRowsQuery('select_staff_plans', STAFF_PLAN_ROWS);
 
 /** The owner and released successors see every plan. Anyone else sees the plans assigned to them. */
-export async function listStaffPlans(
-  { database, keyRing }: QueryContext,
-  { recordId, permissions }: RecordAccess
-): Promise<StaffPlan[]> {
+export function decodeStaffPlans(
+  keyRing: KeyRing,
+  { permissions }: RecordAccess,
+  rows: RowsOf<typeof STAFF_PLAN_ROWS>
+): StaffPlan[] {
   const canReadEveryPlan = canReadWholeRecord(permissions);
   if (!canReadEveryPlan && !permissions.grants.includes('staffPlan')) {
     return [];
   }
-  const rows = await getPlansQuery(database).execute({ recordId });
   const visibleRows = rows.filter(
     ({ member }) => canReadEveryPlan || member?.id === permissions.memberId
   );
@@ -50,7 +67,7 @@ export async function listStaffPlans(
     const staffPlan = planById.get(id) ?? {
       id,
       version,
-      fields: keyRing.decrypt(plan),
+      fields: decryptJsonRow(keyRing, plan),
       assignments: [],
     };
     planById.set(id, staffPlan);
@@ -58,11 +75,19 @@ export async function listStaffPlans(
       staffPlan.assignments.push({
         memberId: member.id,
         memberName: getMemberName({ displayName, email: member.email }),
-        ...keyRing.decrypt(assignment),
+        ...decryptJsonRow(keyRing, assignment),
       });
     }
   }
   return [...planById.values()];
+}
+
+export async function listStaffPlans(
+  { database, keyRing }: QueryContext,
+  access: RecordAccess
+): Promise<StaffPlan[]> {
+  const rows = await queryStaffPlanRows(database, { recordId: access.recordId });
+  return decodeStaffPlans(keyRing, access, rows);
 }
 
 /** Throws `staff_plan_not_found` unless `planId` is a plan of the record that `access` may read. */
