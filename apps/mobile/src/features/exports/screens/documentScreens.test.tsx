@@ -114,6 +114,7 @@ describe('StartHereScreen', () => {
   it('shows the next taper step when the app returns after midnight', () => {
     AppState.addEventListener.mockClear();
     renderRecordScreen(StartHereScreen);
+    setAppState('background');
     setTime('2027-03-11T06:00:00Z');
 
     setAppState('active');
