@@ -23,6 +23,8 @@ export interface TextFieldDeclaration extends BaseField {
 
 export interface DateFieldDeclaration extends BaseField {
   type: 'date';
+  /** The date records something that has happened, so it cannot be after today. */
+  isPastEvent?: boolean;
   reminder?: { type: ReminderType; leadDays: number };
 }
 

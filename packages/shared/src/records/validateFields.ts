@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { getCalendarDate } from '../common/dates';
 import { getDialUrl } from '../common/phoneNumbers';
 import {
   getGroupRows,
@@ -12,6 +13,9 @@ import {
 import { getFieldValuesSchema } from './fieldSchemas';
 import { getScopeFields } from './scopeFields';
 import type { RecordScope } from './scopes';
+
+/** No time zone starts a day earlier. It applies to an item that names no zone of its own. */
+const EASTERNMOST_TIME_ZONE = 'Pacific/Kiritimati';
 
 /** Maps a field path, such as `name` or `taperSteps.1.startsOn`, to a message for the user. */
 export type FieldErrors = Record<string, string>;
@@ -76,11 +80,24 @@ function getTaperStepErrors(steps: GroupRow[]): FieldErrors {
   return errors;
 }
 
+function getFutureDateErrors(scope: RecordScope, fields: FieldValues, now: Date): FieldErrors {
+  const errors: FieldErrors = {};
+  const timeZone = String(fields.timeZone ?? EASTERNMOST_TIME_ZONE);
+  for (const [key, declaration] of Object.entries(getScopeFields(scope))) {
+    const isPastEvent = declaration.type === 'date' && declaration.isPastEvent;
+    const date = isFieldApplicable(declaration, fields) ? fields[key] : null;
+    if (isPastEvent && date && date > getCalendarDate(now, timeZone)) {
+      errors[key] = 'Choose today or an earlier date.';
+    }
+  }
+  return errors;
+}
+
 /**
  * Validates all the `fields` of one form or list item, which may be unparsed JSON. The result is
  * empty when they can be saved.
  */
-export function validateFields(scope: RecordScope, fields: FieldValues): FieldErrors {
+export function validateFields(scope: RecordScope, fields: FieldValues, now?: Date): FieldErrors {
   const issues = getFieldValuesSchema(scope).safeParse(fields).error?.issues ?? [];
   const schemaErrors = Object.fromEntries(
     issues.map((issue) => [getIssuePath(issue), issue.message])
@@ -93,6 +110,7 @@ export function validateFields(scope: RecordScope, fields: FieldValues): FieldEr
   return {
     ...getDeclarationErrors(getScopeFields(scope), fields),
     ...(isTaper && getTaperStepErrors(getGroupRows(fields.taperSteps))),
+    ...(now && getFutureDateErrors(scope, fields, now)),
     ...schemaErrors,
   };
 }

@@ -37,7 +37,7 @@ export function getRestoringEdit(
 
   const restoredFields = mergeFields(item.fields, { baseFields: fields, fields: baseFields });
   const changes = pickChangedFields(item.fields, restoredFields);
-  const errors = validateFields(scope, restoredFields);
+  const errors = validateFields(scope, restoredFields, new Date(item.updatedAt));
   if (Object.keys(changes.fields).length === 0 || Object.keys(errors).length > 0) {
     return null;
   }

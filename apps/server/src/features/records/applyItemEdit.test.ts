@@ -182,6 +182,18 @@ describe('refusals', () => {
     expect(response.json().details.field).toBe('fields.name');
   });
 
+  it('returns 400 for a birth date in the future', async () => {
+    const { owner, recordId } = await createOwnerFixture(server);
+    const changes = { baseFields: {}, fields: { dob: '2090-03-01' } };
+
+    const response = await owner.patch(`/records/${recordId}/identity`, changes);
+
+    expect(response.json().details).toEqual({
+      field: 'fields.dob',
+      reason: 'Choose today or an earlier date.',
+    });
+  });
+
   it('returns 404 for an item of another record', async () => {
     const { itemId } = await createMedicationFixture();
     const { owner, recordId } = await createOwnerFixture(server);

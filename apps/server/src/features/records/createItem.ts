@@ -43,7 +43,7 @@ export async function createItem(
   const baseFields = deletion?.baseFields ?? {};
   const fields = { ...baseFields, ...givenFields };
   assertSensitiveChangesAllowed(permissions, scope, { baseFields, fields });
-  assertItemValid(scope, fields);
+  assertItemValid(scope, fields, context.now);
 
   const table = LIST_TABLES[scope];
   const itemCount = await context.database.$count(table, eq(table.recordId, recordId));

@@ -9,8 +9,8 @@ import { ForbiddenError, PayloadTooLargeError, ValidationError } from '../../htt
 /** A PATCH can carry an item twice, as `fields` and `baseFields`, within the 1 MiB body limit. */
 export const MAX_ITEM_SIZE_BYTES = 256 * 1024;
 
-export function assertItemValid(scope: RecordScope, fields: FieldValues): void {
-  const [error] = Object.entries(validateFields(scope, fields));
+export function assertItemValid(scope: RecordScope, fields: FieldValues, now: Date): void {
+  const [error] = Object.entries(validateFields(scope, fields, now));
   if (error) {
     const [path, reason] = error;
     throw new ValidationError(`fields.${path}`, reason);

@@ -36,7 +36,7 @@ export async function updateItem(
   if (conflicts.length > 0) {
     throw await createFieldConflictError(context, access, key, { currentFields, conflicts });
   }
-  assertItemValid(edit.scope, fields);
+  assertItemValid(edit.scope, fields, context.now);
 
   await saveItem(context, access, 'updated', { ...key, storedItem, fields });
   if (isListItem && isCurrentItem(fields) && !isCurrentItem(currentFields)) {

@@ -15,7 +15,13 @@ export const IDENTITY_FIELDS = {
     isCoreField: true,
     ...ON_SHEET_AND_STAFF_PLAN,
   },
-  dob: { type: 'date', label: 'Date of birth', isCoreField: true, ...ON_SHEET_AND_STAFF_PLAN },
+  dob: {
+    type: 'date',
+    label: 'Date of birth',
+    isPastEvent: true,
+    isCoreField: true,
+    ...ON_SHEET_AND_STAFF_PLAN,
+  },
   diagnosis: {
     type: 'longText',
     label: 'Diagnosis',
@@ -36,7 +42,7 @@ export const IDENTITY_FIELDS = {
     help: 'Include the unit, such as 132 lb or 60 kg.',
     isOnEmergencySheet: true,
   },
-  weighedOn: { type: 'date', label: 'Date weighed', isOnEmergencySheet: true },
+  weighedOn: { type: 'date', label: 'Date weighed', isPastEvent: true, isOnEmergencySheet: true },
   usualBaseline: {
     type: 'longText',
     label: 'How they are when well',

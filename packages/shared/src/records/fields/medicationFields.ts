@@ -106,6 +106,6 @@ export const MEDICATION_FIELDS = {
     help: 'A stopped medication stays in the record, with its date and reason.',
     ...ON_SHEET_AND_STAFF_PLAN,
   },
-  stoppedOn: { type: 'date', label: 'Date stopped', appliesWhen: WHEN_STOPPED },
+  stoppedOn: { type: 'date', label: 'Date stopped', isPastEvent: true, appliesWhen: WHEN_STOPPED },
   stopReason: { type: 'text', label: 'Why it was stopped', appliesWhen: WHEN_STOPPED },
 } as const satisfies FieldDeclarations;

@@ -1,6 +1,7 @@
 import { getFieldChanges } from '@kinrelay/shared/records/fieldChanges';
 import type { RecordItem } from '@kinrelay/shared/records/recordContent';
 import { validateFields } from '@kinrelay/shared/records/validateFields';
+import { getServices } from '@/services/Services';
 import { enqueueEdit } from '@/store/enqueueEdit';
 import { deleteDraft, getDraft, saveDraft, type ItemTarget } from './useDraftStore';
 
@@ -15,7 +16,7 @@ export async function publishItemDraft(
   const { recordId, scope, itemId } = target;
   const draft = getDraft(target);
   const values = { ...savedItem?.fields, ...draft.fields };
-  const errors = validateFields(scope, values);
+  const errors = validateFields(scope, values, getServices().clock.now());
   if (Object.keys(errors).length > 0) {
     saveDraft({ ...draft, errors });
     return false;
