@@ -32,6 +32,14 @@ export function createTextSchema(maxLength: number = MAX_TEXT_LENGTH): z.ZodStri
     .refine((text) => !text.includes('\0'), 'This text has a character that cannot be saved.');
 }
 
+export function createDayCountSchema(minDays: number, maxDays: number): z.ZodInt {
+  const message = `Enter a whole number of days from ${minDays} to ${maxDays}.`;
+  return z.int(message).min(minDays, message).max(maxDays, message);
+}
+
+/** The `nextCursor` of the previous page, in a list that is ordered by a sequence number. */
+export const sequenceCursorSchema = z.coerce.number().int().positive().optional();
+
 export const recordParamsSchema = z.object({ recordId: idSchema });
 
 export const idempotencyHeadersSchema = z.looseObject({ 'idempotency-key': idSchema });

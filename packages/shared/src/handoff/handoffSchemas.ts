@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, recordParamsSchema, timestampSchema } from '../common/schemas';
+import {
+  createDayCountSchema,
+  createTextSchema,
+  idSchema,
+  recordParamsSchema,
+  timestampSchema,
+} from '../common/schemas';
 
 export const MAX_INTERVAL_DAYS = 365;
 export const MAX_GRACE_DAYS = 30;
@@ -75,11 +81,6 @@ export type CheckIn = z.infer<typeof checkInSchema>;
 /** `checkIn` is `null` when the caller has no check-in rule that can still release. */
 export const checkInResponseSchema = z.object({ checkIn: checkInSchema.nullable() });
 export type CheckInResponse = z.infer<typeof checkInResponseSchema>;
-
-function createDayCountSchema(minDays: number, maxDays: number): z.ZodInt {
-  const message = `Enter a whole number of days from ${minDays} to ${maxDays}.`;
-  return z.int(message).min(minDays, message).max(maxDays, message);
-}
 
 export const checkInRuleRequestSchema = z.object({
   trigger: z.literal('missed_checkin'),

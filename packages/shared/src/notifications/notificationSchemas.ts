@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../common/schemas';
+import { idSchema, sequenceCursorSchema, timestampSchema } from '../common/schemas';
 
 export const NOTIFICATION_CATEGORIES = [
   'handoff',
@@ -26,7 +26,7 @@ const inboxNotificationSchema = z.object({
 });
 export type InboxNotification = z.infer<typeof inboxNotificationSchema>;
 
-export const inboxQuerySchema = z.object({ cursor: z.coerce.number().int().positive().optional() });
+export const inboxQuerySchema = z.object({ cursor: sequenceCursorSchema });
 
 export const inboxPageSchema = z.object({
   notifications: z.array(inboxNotificationSchema),

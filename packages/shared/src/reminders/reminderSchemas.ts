@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   calendarDateSchema,
+  createDayCountSchema,
   createTextSchema,
   idSchema,
   recordParamsSchema,
@@ -42,19 +43,14 @@ export const reminderSchema = z.object({
 });
 export type Reminder = z.infer<typeof reminderSchema>;
 
-function createDayCountSchema(minimum: number): z.ZodInt {
-  const message = `Enter a whole number of days from ${minimum} to ${MAX_DAY_COUNT}.`;
-  return z.int(message).min(minimum, message).max(MAX_DAY_COUNT, message);
-}
-
 const editableFieldsSchema = z.object({
   type: z.enum(REMINDER_TYPES, 'Choose a kind of reminder.'),
   title: createTextSchema().trim().min(1, 'Say what the reminder is for.'),
   dueOn: z.string('Choose a date.').pipe(calendarDateSchema),
   dueTime: z.iso.time({ precision: -1, error: 'Enter a real time.' }).nullable(),
   repeat: z.enum(REMINDER_REPEATS, 'Choose how often it repeats.'),
-  repeatDays: createDayCountSchema(1).nullable(),
-  leadDays: createDayCountSchema(0),
+  repeatDays: createDayCountSchema(1, MAX_DAY_COUNT).nullable(),
+  leadDays: createDayCountSchema(0, MAX_DAY_COUNT),
   linkedId: idSchema.nullable(),
   scope: z.enum(RECORD_SCOPES).nullable(),
 });

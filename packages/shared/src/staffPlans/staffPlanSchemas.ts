@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, recordParamsSchema, timestampSchema } from '../common/schemas';
+import {
+  createTextSchema,
+  idSchema,
+  recordParamsSchema,
+  sequenceCursorSchema,
+  timestampSchema,
+} from '../common/schemas';
 import { fingerprintSchema } from '../exports/fingerprints';
 import { ASSISTANCE_LEVEL_OPTIONS } from '../sections/fields/assistanceLevels';
 
@@ -81,7 +87,7 @@ export const shiftNotePageSchema = z.object({
 });
 export type ShiftNotePage = z.infer<typeof shiftNotePageSchema>;
 
-export const shiftNoteQuerySchema = z.object({ cursor: z.coerce.number().int().min(1).optional() });
+export const shiftNoteQuerySchema = z.object({ cursor: sequenceCursorSchema });
 
 export const staffPlanParamsSchema = recordParamsSchema.extend({ planId: idSchema });
 export const assignmentParamsSchema = staffPlanParamsSchema.extend({ memberId: idSchema });

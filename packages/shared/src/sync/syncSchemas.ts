@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../common/dates';
-import { idSchema, timestampSchema } from '../common/schemas';
+import { idSchema, sequenceCursorSchema, timestampSchema } from '../common/schemas';
 import type { FieldValues } from '../records/fieldDeclarations';
 import { RECORD_SCOPES } from '../records/scopes';
 
@@ -30,7 +30,7 @@ export type ItemVersion = z.infer<typeof itemVersionSchema>;
 export const historyQuerySchema = z.object({
   scope: z.enum(RECORD_SCOPES),
   itemId: idSchema.optional(),
-  cursor: z.coerce.number().int().positive().optional(),
+  cursor: sequenceCursorSchema,
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import type { Job } from '../../jobs/Job';
 import { processEachRow } from '../../jobs/processEachRow';
 import { subscriptions } from '../billing/tables';
-import { isMemberActive } from '../members/isMemberActive';
+import { isActiveSuccessor } from '../members/memberConditions';
 import { members } from '../members/tables';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { getRecordHeader } from '../records/getRecordHeader';
@@ -50,7 +50,7 @@ async function sendDrillReminders(dependencies: Dependencies): Promise<void> {
     .selectDistinct({ id: careRecords.id })
     .from(careRecords)
     .innerJoin(subscriptions, eq(subscriptions.ownerId, careRecords.ownerId))
-    .innerJoin(members, and(eq(members.recordId, careRecords.id), isMemberActive(now)))
+    .innerJoin(members, and(eq(members.recordId, careRecords.id), isActiveSuccessor(now)))
     .leftJoin(drills, and(eq(drills.recordId, careRecords.id), gt(drills.completedAt, yearAgo)))
     .leftJoin(
       drillReminders,
@@ -60,7 +60,6 @@ async function sendDrillReminders(dependencies: Dependencies): Promise<void> {
       and(
         eq(subscriptions.plan, 'guardian'),
         gt(subscriptions.expiresAt, now),
-        eq(members.role, 'successor'),
         lte(careRecords.createdAt, addMilliseconds(now, -NEW_RECORD_DELAY_MS)),
         isNull(drills.id),
         isNull(drillReminders.recordId)

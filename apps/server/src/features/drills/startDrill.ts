@@ -5,8 +5,7 @@ import { runInTransaction } from '../../database/runInTransaction';
 import type { Dependencies } from '../../dependencies';
 import { BadRequestError, ConflictError } from '../../http/errors';
 import { insertAuditEvent } from '../audit/insertAuditEvent';
-import { users } from '../auth/tables';
-import { isMemberActive } from '../members/isMemberActive';
+import { listActiveMemberUsers } from '../members/listActiveMemberUsers';
 import { members } from '../members/tables';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { getRecordHeader } from '../records/getRecordHeader';
@@ -26,18 +25,11 @@ export async function startDrill(
   await runInTransaction(dependencies, async (context) => {
     const { database, now } = context;
     await markRecordChanged(context, recordId);
-    const [successor] = await database
-      .select({ userId: users.id, displayName: users.displayName })
-      .from(members)
-      .innerJoin(users, eq(users.id, members.userId))
-      .where(
-        and(
-          eq(members.id, memberId),
-          eq(members.recordId, recordId),
-          eq(members.role, 'successor'),
-          isMemberActive(now)
-        )
-      );
+    const [successor] = await listActiveMemberUsers(
+      context,
+      recordId,
+      and(eq(members.id, memberId), eq(members.role, 'successor'))
+    );
     if (!successor) {
       throw new BadRequestError(
         'drill_successor_required',
@@ -66,7 +58,7 @@ export async function startDrill(
       targetLabel: successor.displayName,
     });
     await enqueueNotification(context, {
-      recipient: { userId: successor.userId },
+      recipient: { userId: successor.id },
       recordId,
       category: 'circle',
       kind: 'drill_started',

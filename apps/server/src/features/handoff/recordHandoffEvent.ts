@@ -4,12 +4,11 @@ import { CIRCLE_NOTICES } from '@kinrelay/shared/handoff/notices/circleNotices';
 import type { HandoffNotice, NoticeTemplate } from '@kinrelay/shared/handoff/notices/noticeTypes';
 import { OWNER_NOTICES } from '@kinrelay/shared/handoff/notices/ownerNotices';
 import { SUCCESSOR_NOTICES } from '@kinrelay/shared/handoff/notices/successorNotices';
-import { and, eq, ne } from 'drizzle-orm';
+import { ne } from 'drizzle-orm';
 import type { TransactionContext } from '../../database/runInTransaction';
 import { insertAuditEvent } from '../audit/insertAuditEvent';
 import type { Caller } from '../auth/authenticateSession';
-import { users } from '../auth/tables';
-import { isMemberActive } from '../members/isMemberActive';
+import { listActiveMemberUsers } from '../members/listActiveMemberUsers';
 import { members } from '../members/tables';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import type { Recipient, Successor } from './getSuccessor';
@@ -31,17 +30,6 @@ function getLinkPath(screen: HandoffNotice['screen'], recordId: string): string 
     circle: `records/${recordId}/circle`,
     startHere: `records/${recordId}/start-here`,
   }[screen];
-}
-
-function listOtherMembers(
-  { database, now }: TransactionContext,
-  { recordId, memberId }: Successor
-): Promise<Recipient[]> {
-  return database
-    .select({ id: users.id, displayName: users.displayName, timeZone: users.timeZone })
-    .from(members)
-    .innerJoin(users, eq(users.id, members.userId))
-    .where(and(eq(members.recordId, recordId), ne(members.id, memberId), isMemberActive(now)));
 }
 
 /** Audits `event` and enqueues its notices. Returns the id of the owner's notice, if it has one. */
@@ -83,7 +71,7 @@ export async function recordHandoffEvent(
   }
   const circleTemplate = CIRCLE_NOTICES[event];
   if (circleTemplate) {
-    for (const member of await listOtherMembers(context, successor)) {
+    for (const member of await listActiveMemberUsers(context, recordId, ne(members.id, memberId))) {
       await enqueueNotice(member, circleTemplate);
     }
   }

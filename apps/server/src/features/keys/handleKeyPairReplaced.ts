@@ -1,11 +1,9 @@
-import { and, eq } from 'drizzle-orm';
 import type { TransactionContext } from '../../database/runInTransaction';
 import { insertAuditEvent } from '../audit/insertAuditEvent';
 import type { Caller } from '../auth/authenticateSession';
 import { isMemberReleased } from '../handoff/isMemberReleased';
-import { isMemberActive } from '../members/isMemberActive';
-import { findMembers, listUserRecordIds } from '../members/memberQueries';
-import { members } from '../members/tables';
+import { listActiveMemberUsers } from '../members/listActiveMemberUsers';
+import { listUserRecordIds } from '../members/memberQueries';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { getRecordHeader } from '../records/getRecordHeader';
 import { markRecordChanged } from '../records/markRecordChanged';
@@ -23,11 +21,8 @@ async function requestKeyConfirmation(
     return;
   }
   const { name, ownerId } = await getRecordHeader(context, recordId);
-  const releasedSuccessors = await findMembers(
-    context,
-    and(eq(members.recordId, recordId), isMemberActive(context.now), isMemberReleased())
-  );
-  const confirmerIds = [ownerId, ...releasedSuccessors.map(({ userId }) => userId)];
+  const releasedSuccessors = await listActiveMemberUsers(context, recordId, isMemberReleased());
+  const confirmerIds = [ownerId, ...releasedSuccessors.map(({ id }) => id)];
 
   for (const { userId, wrappedKey } of entitledUsers) {
     if (wrappedKey && confirmerIds.includes(userId)) {

@@ -33,7 +33,7 @@ async function sendKeyReminder(context: TransactionContext, member: LockedMember
     kind: 'record_key_pending',
     title: `One step is left for ${member.name}`,
     paragraphs: [
-      `${member.name} does not have the key to the protected numbers in ${member.record.name}’s record. Without it they could not read the Medicaid or account numbers after a hand-off.`,
+      `${member.name} does not have the key to the protected numbers in ${member.record.name}’s record. Without it they could not read member or account numbers after a hand-off.`,
       'Open the record in Kinrelay on your phone while you are online to finish this.',
     ],
     linkPath: `records/${member.recordId}`,

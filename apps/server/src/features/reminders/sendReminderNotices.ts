@@ -1,35 +1,16 @@
 import { formatDueDate } from '@kinrelay/shared/reminders/formatReminders';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { runInTransaction, type TransactionContext } from '../../database/runInTransaction';
+import type { TransactionContext } from '../../database/runInTransaction';
 import type { Dependencies } from '../../dependencies';
-import { handoffRules } from '../handoff/tables';
-import { isMemberActive } from '../members/isMemberActive';
-import { members } from '../members/tables';
+import { processEachRow } from '../../jobs/processEachRow';
+import { isMemberReleased } from '../handoff/isMemberReleased';
+import { listActiveMemberUsers } from '../members/listActiveMemberUsers';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { getRecordHeader } from '../records/getRecordHeader';
 import { decodeReminder } from './reminderRows';
 import { reminders, type ReminderRow } from './tables';
 
 const STAGE_PHRASES = { reminder_upcoming: 'coming up', reminder_due: 'due' };
-
-async function listReleasedSuccessorIds(
-  { database, now }: TransactionContext,
-  recordId: string
-): Promise<string[]> {
-  const successors = await database
-    .selectDistinct({ userId: members.userId })
-    .from(members)
-    .innerJoin(handoffRules, eq(handoffRules.memberId, members.id))
-    .where(
-      and(
-        eq(members.recordId, recordId),
-        eq(members.role, 'successor'),
-        isMemberActive(now),
-        eq(handoffRules.state, 'released')
-      )
-    );
-  return successors.flatMap(({ userId }) => userId ?? []);
-}
 
 /** One notice covers all of `rows`. It gives their dates only, because a title is a health detail. */
 async function notifyRecipients(
@@ -45,7 +26,8 @@ async function notifyRecipients(
   const dueDates = new Set(rows.map((row) => formatDueDate(decodeReminder(context.keyRing, row))));
   const subject =
     rows.length === 1 ? `A reminder for ${name} is` : `${rows.length} reminders for ${name} are`;
-  for (const userId of new Set([ownerId, ...(await listReleasedSuccessorIds(context, recordId))])) {
+  const successors = await listActiveMemberUsers(context, recordId, isMemberReleased());
+  for (const userId of [ownerId, ...successors.map(({ id }) => id)]) {
     await enqueueNotification(context, {
       recipient: { userId },
       recordId,
@@ -82,16 +64,10 @@ async function sendRecordNotices(context: TransactionContext, recordId: string):
 }
 
 export async function sendReminderNotices(dependencies: Dependencies): Promise<void> {
-  const { database, clock, logger } = dependencies;
+  const { database, clock } = dependencies;
   const records = await database
-    .selectDistinct({ recordId: reminders.recordId })
+    .selectDistinct({ id: reminders.recordId })
     .from(reminders)
     .where(lte(reminders.nextNoticeAt, clock.now()));
-  for (const { recordId } of records) {
-    try {
-      await runInTransaction(dependencies, (context) => sendRecordNotices(context, recordId));
-    } catch (error) {
-      logger.error({ err: error, recordId }, 'Reminder notices failed');
-    }
-  }
+  await processEachRow(dependencies, records, (context, { id }) => sendRecordNotices(context, id));
 }

@@ -1,8 +1,9 @@
 import { RESET_DELAY_HOURS } from '@kinrelay/shared/auth/signInSchemas';
 import { addMilliseconds, HOUR_MS } from '@kinrelay/shared/common/dates';
 import { eq } from 'drizzle-orm';
-import { runInTransaction, type TransactionContext } from '../../../database/runInTransaction';
+import type { TransactionContext } from '../../../database/runInTransaction';
 import type { Dependencies } from '../../../dependencies';
+import { processEachRow } from '../../../jobs/processEachRow';
 import { notifications } from '../../notifications/tables';
 import { clearSignInMethods } from '../clearSignInMethods';
 import { getUserRow } from '../getUser';
@@ -89,11 +90,6 @@ async function advanceReset(context: TransactionContext, resetId: string): Promi
 
 /** Visits every waiting reset, because a hand-off that starts later also makes it need approval. */
 export async function advanceResets(dependencies: Dependencies): Promise<void> {
-  const { database, logger } = dependencies;
-  for (const { id } of await database.select({ id: factorResets.id }).from(factorResets)) {
-    await runInTransaction(dependencies, (context) => advanceReset(context, id)).catch(
-      (error: unknown) =>
-        logger.error({ err: error, resetId: id }, 'Advancing a factor reset failed')
-    );
-  }
+  const resets = await dependencies.database.select({ id: factorResets.id }).from(factorResets);
+  await processEachRow(dependencies, resets, (context, { id }) => advanceReset(context, id));
 }
