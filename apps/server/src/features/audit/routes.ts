@@ -7,6 +7,7 @@ import { recordParamsSchema } from '@kinrelay/shared/common/schemas';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/Router';
+import { sendAttachment } from '../../http/sendAttachment';
 import { exportAuditLog } from './exportAuditLog';
 import { listAuditActors } from './listAuditActors';
 import { listAuditEvents } from './listAuditEvents';
@@ -39,12 +40,11 @@ export function registerAuditRoutes(router: Router, dependencies: Dependencies):
       summary: 'Download the audit log as CSV, on a Guardian plan',
       params: recordParamsSchema,
     },
-    handler: async ({ recordAccess }, reply) => {
-      const csvStream = await exportAuditLog(dependencies, recordAccess);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="activity-log.csv"')
-        .send(csvStream);
-    },
+    handler: async ({ recordAccess }, reply) =>
+      sendAttachment(reply, {
+        fileName: 'activity-log.csv',
+        mime: 'text/csv; charset=utf-8',
+        content: await exportAuditLog(dependencies, recordAccess),
+      }),
   });
 }

@@ -1,10 +1,9 @@
-import type { Readable } from 'node:stream';
 import type { DocumentVariant } from '@kinrelay/shared/documents/documentSchemas';
 import { splitFileName } from '@kinrelay/shared/documents/fileNames';
 import { canReadWholeRecord } from '@kinrelay/shared/members/permissions';
-import { create as createContentDisposition } from 'content-disposition';
 import { runInTransaction } from '../../database/runInTransaction';
 import type { Dependencies } from '../../dependencies';
+import type { Attachment } from '../../http/sendAttachment';
 import { auditRecordRead } from '../audit/auditRecordRead';
 import type { RecordAccess } from '../records/resolveRecordAccess';
 import { assertCanReadDocument } from './documentAccess';
@@ -12,9 +11,8 @@ import { getDocument } from './documentQueries';
 import { getCleanFileKey } from './getCleanFileKey';
 import { openStoredFile } from './storedFiles';
 
-interface Download {
-  stream: Readable;
-  headers: Record<string, string | number>;
+interface Download extends Attachment {
+  sizeBytes: number;
 }
 
 /** Audits every variant but the thumbnail, which lists load without the user asking. */
@@ -43,15 +41,9 @@ export async function downloadDocument(
     );
   }
   const { stream, sizeBytes } = await openStoredFile(dependencies, fileKey);
-  return {
-    stream,
-    headers: {
-      'content-type': variant === 'file' ? document.mime : 'image/jpeg',
-      // The length lets a client detect a response that ends early.
-      'content-length': sizeBytes,
-      'content-disposition': createContentDisposition(
-        variant === 'file' ? fileName : `${splitFileName(fileName).baseName}.jpg`
-      ),
-    },
-  };
+  const fileType =
+    variant === 'file'
+      ? { fileName, mime: document.mime }
+      : { fileName: `${splitFileName(fileName).baseName}.jpg`, mime: 'image/jpeg' };
+  return { ...fileType, content: stream, sizeBytes };
 }

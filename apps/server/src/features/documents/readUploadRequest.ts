@@ -26,7 +26,14 @@ function createFileTooLargeError(): PayloadTooLargeError {
 }
 
 function parseMetadataJson({ fields: { metadata } }: MultipartFile): unknown {
-  const value = metadata && 'value' in metadata ? metadata.value : '';
+  const field = metadata && 'valueTruncated' in metadata ? metadata : undefined;
+  if (field?.valueTruncated) {
+    throw new PayloadTooLargeError(
+      'request_too_large',
+      `The part "metadata" exceeds MAX_METADATA_BYTES ${MAX_METADATA_BYTES}`
+    );
+  }
+  const value = field?.value ?? '';
   try {
     // The plugin has already parsed a part of type `application/json`.
     return typeof value === 'string' ? JSON.parse(value) : value;

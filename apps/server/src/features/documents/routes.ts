@@ -9,6 +9,7 @@ import { editResponseSchema } from '@kinrelay/shared/sync/editRequest';
 import type { Dependencies } from '../../dependencies';
 import type { AccessPolicy } from '../../http/accessPolicy';
 import type { Router } from '../../http/Router';
+import { sendAttachment } from '../../http/sendAttachment';
 import { runEditOnce } from '../sync/runEditOnce';
 import { deleteDocument } from './deleteDocument';
 import { findDocumentRecordId } from './documentQueries';
@@ -53,7 +54,8 @@ export async function registerDocumentRoutes(
       },
       handler: async ({ recordAccess, params }, reply) => {
         const download = await downloadDocument(dependencies, recordAccess, params.id, variant);
-        return reply.headers(download.headers).send(download.stream);
+        // The length lets a client detect a response that ends early.
+        return sendAttachment(reply.header('content-length', download.sizeBytes), download);
       },
     });
   }

@@ -2,10 +2,10 @@ import { recordParamsSchema } from '@kinrelay/shared/common/schemas';
 import { sheetPrintStateSchema } from '@kinrelay/shared/exports/exportSchemas';
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/Router';
+import { sendPdf } from '../../http/sendAttachment';
 import { confirmReview } from './confirmReview';
 import { downloadEmergencySheet } from './downloadEmergencySheet';
 import { downloadLetter } from './downloadLetter';
-import { sendPdf } from './sendPdf';
 import { deleteSheetPrint, getSheetPrintState } from './sheetPrints';
 
 export function registerExportRoutes(router: Router, dependencies: Dependencies): void {

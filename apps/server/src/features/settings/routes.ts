@@ -2,6 +2,7 @@ import { recordParamsSchema } from '@kinrelay/shared/common/schemas';
 import { supportRequestSchema } from '@kinrelay/shared/settings/settingsSchemas';
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/Router';
+import { sendAttachment } from '../../http/sendAttachment';
 import { cancelAccountDeletion, requestAccountDeletion } from './accountDeletion';
 import { createRecordArchive } from './createRecordArchive';
 import { sendSupportRequest } from './sendSupportRequest';
@@ -42,12 +43,11 @@ export function registerSettingsRoutes(router: Router, dependencies: Dependencie
   router.get('/records/:recordId/archive', {
     config: { access: { caller: 'circle' } },
     schema: { summary: 'Download the whole record as a zip', params: recordParamsSchema },
-    handler: async ({ recordAccess }, reply) => {
-      const archive = await createRecordArchive(dependencies, recordAccess);
-      return reply
-        .type('application/zip')
-        .header('content-disposition', 'attachment; filename="care-record.zip"')
-        .send(archive);
-    },
+    handler: async ({ recordAccess }, reply) =>
+      sendAttachment(reply, {
+        fileName: 'care-record.zip',
+        mime: 'application/zip',
+        content: await createRecordArchive(dependencies, recordAccess),
+      }),
   });
 }

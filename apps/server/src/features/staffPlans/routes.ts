@@ -9,7 +9,7 @@ import {
 } from '@kinrelay/shared/staffPlans/staffPlanSchemas';
 import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/Router';
-import { sendPdf } from '../exports/sendPdf';
+import { sendPdf } from '../../http/sendAttachment';
 import { acknowledgeStaffPlan } from './acknowledgeStaffPlan';
 import { addShiftNote } from './addShiftNote';
 import { assignStaffPlan, unassignStaffPlan } from './assignStaffPlan';
