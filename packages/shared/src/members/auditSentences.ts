@@ -10,6 +10,8 @@ export const MEMBER_AUDIT_SENTENCES = {
   'member.accepted': ({ actorName }) => `${actorName} joined the circle.`,
   'member.declined': ({ actorName }) => `${actorName} declined the invitation.`,
   'member.left': ({ actorName }) => `${actorName} left the circle.`,
+  'member.account_deleted': ({ targetLabel }) =>
+    `${targetLabel} deleted their account and left the circle.`,
   'member.role_changed': ({ actorName, targetLabel }) => `${actorName} made ${targetLabel}.`,
   'member.access_changed': ({ actorName, targetLabel }) =>
     `${actorName} changed what is shared with ${targetLabel}.`,

@@ -6,6 +6,4 @@ export const SETTINGS_AUDIT_SENTENCES = {
     `${actorName} asked to delete their account and this record.`,
   'account_deletion.cancelled': ({ actorName }) =>
     `${actorName} cancelled the deletion of their account.`,
-  'member_account.deleted': ({ targetLabel }) =>
-    `${targetLabel} deleted their account and left the circle.`,
 } satisfies AuditSentences;

@@ -6,8 +6,9 @@ import type { Dependencies } from '../../dependencies';
 import { insertAuditEvent } from '../audit/insertAuditEvent';
 import type { Caller } from '../auth/authenticateSession';
 import { users } from '../auth/tables';
+import { recordCheckIn } from '../handoff/checkIns/recordCheckIn';
 import { resumeOwnerRules } from '../handoff/resumeOwnerRules';
-import { isMemberActive } from '../members/isMemberActive';
+import { listActiveMemberUsers } from '../members/listActiveMemberUsers';
 import { members } from '../members/tables';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import type { NotificationContent } from '../notifications/tables';
@@ -22,8 +23,7 @@ async function announceToSuccessors(
   event: 'requested' | 'cancelled',
   createContent: (recordName: string) => NotificationContent
 ): Promise<void> {
-  const { database, now } = context;
-  const records = await database
+  const records = await context.database
     .select({ id: careRecords.id })
     .from(careRecords)
     .where(eq(careRecords.ownerId, caller.userId))
@@ -37,16 +37,14 @@ async function announceToSuccessors(
       target: caller.userId,
     });
     const { name } = await getRecordHeader(context, recordId);
-    const successors = await database
-      .select({ userId: users.id })
-      .from(members)
-      .innerJoin(users, eq(users.id, members.userId))
-      .where(
-        and(eq(members.recordId, recordId), eq(members.role, 'successor'), isMemberActive(now))
-      );
-    for (const recipient of successors) {
+    const successors = await listActiveMemberUsers(
+      context,
+      recordId,
+      eq(members.role, 'successor')
+    );
+    for (const successor of successors) {
       await enqueueNotification(context, {
-        recipient,
+        recipient: { userId: successor.id },
         recordId,
         category: 'handoff',
         kind: `owner_deletion_${event}`,
@@ -57,7 +55,7 @@ async function announceToSuccessors(
   }
 }
 
-/** Schedules the deletion. A repeated request keeps the first date. */
+/** Schedules the deletion, and counts as a check-in. A repeated request keeps the first date. */
 export async function requestAccountDeletion(
   dependencies: Dependencies,
   caller: Caller
@@ -73,12 +71,13 @@ export async function requestAccountDeletion(
       return;
     }
 
+    await recordCheckIn(context, caller.userId, caller);
     const deadline = formatZonedDateTime(deletionDueAt, user.timeZone);
     await announceToSuccessors(context, caller, 'requested', (recordName) => ({
       title: `${caller.displayName} is deleting ${recordName}’s record`,
       paragraphs: [
         `The record and its documents will be deleted on ${deadline}.`,
-        `If this is a surprise, talk to ${caller.displayName}. If you cannot reach them, request emergency access before then, which puts the deletion on hold.`,
+        `If this is a surprise, talk to ${caller.displayName}. If you cannot reach them, request emergency access before then. The deletion waits while a successor is asking for the record or has been given it.`,
       ],
     }));
     await enqueueNotification(context, {
@@ -88,6 +87,7 @@ export async function requestAccountDeletion(
       title: 'Your account will be deleted',
       paragraphs: [
         `Your account, your records and their documents will be deleted on ${deadline}. You can cancel in Settings until then.`,
+        'The deletion waits while a successor has been given one of your records. To let it go ahead, open Hand-off and choose “End access”.',
       ],
       linkPath: 'delete-account',
     });

@@ -1,92 +1,56 @@
-import { and, eq, lte, notExists, or, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../database/database';
+import { and, eq, lte } from 'drizzle-orm';
 import type { TransactionContext } from '../../database/runInTransaction';
 import type { Dependencies } from '../../dependencies';
 import { processEachRow } from '../../jobs/processEachRow';
-import { insertAuditEvent } from '../audit/insertAuditEvent';
 import { users } from '../auth/tables';
-import { emergencyRequests, handoffRules } from '../handoff/tables';
-import { isMemberActive } from '../members/isMemberActive';
+import { lockSubscriptionRow } from '../billing/refreshSubscription';
+import { hasHandoffInProgress } from '../handoff/hasHandoffInProgress';
+import { endOwnMembership } from '../members/leaveCircle';
+import { listUserRecordIds, lockMatchingMember } from '../members/memberQueries';
 import { members } from '../members/tables';
-import { enqueueNotification } from '../notifications/enqueueNotification';
-import { getRecordHeader } from '../records/getRecordHeader';
 import { markRecordChanged } from '../records/markRecordChanged';
 import { careRecords } from '../records/tables';
 
-/** An open emergency request, or the release that it caused, suspends the deletion. */
-function isDeletionDue(database: Queryable, now: Date): SQL | undefined {
-  const emergencies = database
-    .select({ id: handoffRules.id })
-    .from(careRecords)
-    .innerJoin(members, and(eq(members.recordId, careRecords.id), isMemberActive(now)))
-    .innerJoin(handoffRules, eq(handoffRules.memberId, members.id))
-    .leftJoin(emergencyRequests, eq(emergencyRequests.memberId, members.id))
-    .where(
-      and(
-        eq(careRecords.ownerId, users.id),
-        eq(handoffRules.trigger, 'emergency'),
-        or(eq(handoffRules.state, 'released'), eq(emergencyRequests.state, 'open'))
-      )
-    );
-  return and(lte(users.deletionDueAt, now), notExists(emergencies));
-}
-
-async function announceDeparture(
-  context: TransactionContext,
-  membership: { id: string; recordId: string },
-  displayName: string
-): Promise<void> {
-  const { recordId } = membership;
-  await markRecordChanged(context, recordId);
-  await insertAuditEvent(context, {
-    recordId,
-    actor: null,
-    action: 'member_account.deleted',
-    target: membership.id,
-    targetLabel: displayName,
-  });
-  const { name, ownerId } = await getRecordHeader(context, recordId);
-  await enqueueNotification(context, {
-    recipient: { userId: ownerId },
-    recordId,
-    category: 'circle',
-    kind: 'member_account_deleted',
-    title: `${displayName} has left ${name}’s circle`,
-    paragraphs: [
-      'They deleted their Kinrelay account. If they were a successor, please name another.',
-    ],
-    linkPath: `records/${recordId}/circle`,
-  });
-}
-
 async function deleteAccount(context: TransactionContext, userId: string): Promise<void> {
   const { database, now } = context;
+  // FOR UPDATE would deadlock with a transaction that holds a record and notifies this user.
   const [user] = await database
-    .select()
+    .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.id, userId), isDeletionDue(database, now)))
-    .for('update', { skipLocked: true });
-  if (!user) {
+    .where(and(eq(users.id, userId), lte(users.deletionDueAt, now)))
+    .for('no key update', { skipLocked: true });
+  if (!user || (await hasHandoffInProgress(context, userId))) {
     return;
   }
 
-  const memberships = await database
-    .select()
-    .from(members)
-    .where(and(eq(members.userId, userId), isMemberActive(now)));
-  for (const membership of memberships) {
-    await announceDeparture(context, membership, user.displayName);
+  await lockSubscriptionRow(context, userId);
+  const recordIds = await listUserRecordIds(context, userId);
+  for (const recordId of recordIds) {
+    await markRecordChanged(context, recordId);
+  }
+  // Checked again under the records' locks, so that a concurrent emergency request counts.
+  if (await hasHandoffInProgress(context, userId)) {
+    return;
+  }
+
+  const isOwnMembership = and(eq(members.userId, userId), eq(members.state, 'active'));
+  for (const recordId of recordIds) {
+    const member = await lockMatchingMember(context, recordId, isOwnMembership);
+    if (member) {
+      await endOwnMembership(context, member, { actor: null, action: 'member.account_deleted' });
+    }
   }
   // Every other row cascades, and the vault's job then removes the files.
   await database.delete(careRecords).where(eq(careRecords.ownerId, userId));
   await database.delete(users).where(eq(users.id, userId));
 }
 
+/** A hand-off in progress suspends the deletion, because a successor may depend on the record. */
 export async function deleteDueAccounts(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
   const dueUsers = await database
     .select({ id: users.id })
     .from(users)
-    .where(isDeletionDue(database, clock.now()));
+    .where(lte(users.deletionDueAt, clock.now()));
   await processEachRow(dependencies, dueUsers, (context, { id }) => deleteAccount(context, id));
 }

@@ -68,7 +68,7 @@ export function DeleteAccountScreen(): ReactNode {
         />
         <ListRow
           title="Your successors are told"
-          description="If one of them gets emergency access, the deletion waits."
+          description="If one of them has been given a record, the deletion waits until you end their access."
           icon="account-group-outline"
         />
       </RowCard>
