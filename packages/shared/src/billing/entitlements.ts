@@ -16,6 +16,9 @@ export function selectEntitlement(entitlements: Entitlement[], now: Date): Entit
   const [current] = latestFirst
     .filter((entitlement) => entitlement.expiresAt > now)
     .sort((first, second) => PLANS.indexOf(second.plan) - PLANS.indexOf(first.plan));
-  const latest = latestFirst[0] ?? { plan: 'none', expiresAt: now, storeProductId: null };
+  // A trial that outlasts Guardian must not remove the exports that a lapsed Guardian plan keeps.
+  const latestPaid = latestFirst.find((entitlement) => entitlement.status !== 'trial');
+  const latest = latestPaid ??
+    latestFirst[0] ?? { plan: 'none', expiresAt: now, storeProductId: null };
   return current ?? { ...latest, status: 'lapsed' };
 }

@@ -46,8 +46,8 @@ export function canWriteDocument(
   permissions: Permissions,
   { category, sectionKey, isPhoto }: DocumentClassification
 ): boolean {
-  if (isPhoto) {
-    return hasWriteGrant(permissions, 'identity');
+  if (isPhoto && !hasWriteGrant(permissions, 'identity')) {
+    return false;
   }
   return (
     canReadCategory(permissions, category) &&

@@ -83,6 +83,19 @@ it('returns to the remaining trial when a shorter grant ends', async () => {
   expect((await getOverview(owner)).subscription.status).toBe('trial');
 });
 
+it('lapses as Guardian when the trial ends after a Guardian plan', async () => {
+  const { owner } = await createOwnerFixture(server);
+  await grantGuardian(owner, 2);
+
+  await server.advanceClock(30 * DAY_MS);
+  await server.runJobs();
+
+  expect((await getOverview(owner)).subscription).toMatchObject({
+    plan: 'guardian',
+    status: 'lapsed',
+  });
+});
+
 it.each([
   [26, 'trial_ending'],
   [30, 'plan_lapsed'],

@@ -225,6 +225,21 @@ describe('access', () => {
     expect(response.statusCode).toBe(statusCode);
   });
 
+  it('returns 403 when a contributor to identity links a photo to another scope', async () => {
+    const { recordId } = await createOwnerFixture(server);
+    const contributor = await createMemberFixture(server, recordId, {
+      role: 'contributor',
+      grants: ['identity:write'],
+    });
+
+    const response = await postUpload(contributor, recordId, {
+      isPhoto: true,
+      sectionKey: 'trust',
+    });
+
+    expect(response.statusCode).toBe(403);
+  });
+
   it('returns 404 outside the circle', async () => {
     const { recordId } = await createOwnerFixture(server);
 
