@@ -11,6 +11,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PickedFile } from '@/services/documentPicker/DocumentPicker';
 import { getFieldErrors, type FieldErrors } from '../getFieldErrors';
+import { importDraftFile, removeDraftFile, resolveDraftFile } from '../store/draftFiles';
 import { enqueueUpload } from '../store/uploadQueue';
 import {
   useUploadDraftStore,
@@ -37,8 +38,8 @@ interface UploadForm extends UploadDraft {
   fieldErrors: FieldErrors;
   hasVisibleErrors: boolean;
   getTitleError: (file: TitledFile) => string | undefined;
-  addFile: (file: PickedFile) => void;
-  removeFile: (file: PickedFile) => void;
+  addFile: (file: PickedFile) => Promise<void>;
+  removeFile: (file: TitledFile) => void;
   setTitle: (file: PickedFile, title: string) => void;
   setFields: (fields: FilingFields) => void;
   submitForm: () => void;
@@ -80,15 +81,20 @@ export function useUploadForm(
     useUploadDraftStore.setState({ [record.id]: { ...currentDraft, ...getChanges(currentDraft) } });
   }
 
-  function removeFile({ uri }: PickedFile): void {
-    updateDraft(({ files }) => ({ files: files.filter((file) => file.uri !== uri) }));
+  function removeFile(removedFile: TitledFile): void {
+    updateDraft(({ files }) => ({ files: files.filter(({ uri }) => uri !== removedFile.uri) }));
+    void removeDraftFile(removedFile);
   }
 
   const submission = useMutation({
     mutationFn: async () => {
       for (const file of acceptableFiles) {
         const documentFields = documentFieldsSchema.parse({ ...fields, title: file.title });
-        await enqueueUpload(file, { ...documentFields, recordId: record.id, isPhoto: false });
+        await enqueueUpload(await resolveDraftFile(file), {
+          ...documentFields,
+          recordId: record.id,
+          isPhoto: false,
+        });
         removeFile(file);
       }
       updateDraft(() => EMPTY_DRAFT);
@@ -102,10 +108,12 @@ export function useUploadForm(
     fieldErrors: hasSubmitted ? getFieldErrors(fields) : {},
     hasVisibleErrors: hasSubmitted && !isValid,
     getTitleError: ({ title }) => (hasSubmitted ? getFieldErrors({ title }).title : undefined),
-    addFile(file) {
-      removeFile(file);
-      const title = splitFileName(file.fileName).baseName;
-      updateDraft(({ files }) => ({ files: [...files, { ...file, title }] }));
+    async addFile(pickedFile) {
+      const file = { ...pickedFile, title: splitFileName(pickedFile.fileName).baseName };
+      const draftFile = findFileSizeError(file) ? file : await importDraftFile(record.id, file);
+      updateDraft(({ files }) => ({
+        files: [...files.filter(({ uri }) => uri !== draftFile.uri), draftFile],
+      }));
     },
     removeFile,
     setTitle: ({ uri }, title) =>

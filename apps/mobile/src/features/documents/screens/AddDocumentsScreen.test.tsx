@@ -7,6 +7,8 @@ import { screen, userEvent, waitFor, fireEvent } from '@testing-library/react-na
 import { getQueuedUploads } from '@/store/useUploadQueueStore';
 import { setCachedRecords } from '../../../../test/recordFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
+import { restartApp } from '../../../../test/restartApp';
+import { setSignedInUser } from '../../../../test/sessionFixtures';
 import { setUpDevice } from '../../../../test/setUpDevice';
 import { AddDocumentsScreen } from './AddDocumentsScreen';
 
@@ -90,10 +92,10 @@ it('offers files when the camera is denied', async () => {
 });
 
 it('keeps the form when a file cannot be copied', async () => {
-  jest.spyOn(device.fileCache, 'importFile').mockRejectedValue(new Error('ENOENT'));
   renderAddDocuments();
   await pressControl('button', /^Files/);
   await pressControl('radio', /^Medical/);
+  jest.spyOn(device.fileCache, 'importFile').mockRejectedValue(new Error('ENOSPC'));
 
   await pressControl('button', 'Add to vault');
 
@@ -110,6 +112,38 @@ it('keeps a typed name when the user leaves and returns', async () => {
   renderAddDocuments();
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Spring IEP');
+});
+
+it('queues a file that was picked and named before the app was killed', async () => {
+  setSignedInUser();
+  const { unmount } = renderAddDocuments();
+  await pressControl('button', /^Camera/);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Spring IEP');
+  await pressControl('radio', /^IEPs/);
+  unmount();
+  await restartApp(device);
+
+  const uploads = await submitForm(renderAddDocuments().navigation);
+
+  expect(uploads).toMatchObject([{ title: 'Spring IEP', category: 'iep' }]);
+});
+
+it('deletes the copy of a removed file', async () => {
+  renderAddDocuments();
+  await pressControl('button', /^Files/);
+
+  await pressControl('button', 'Remove IEP 2027.pdf');
+
+  expect(await device.fileCache.listDirectory('files')).toEqual([]);
+});
+
+it('reports an unreadable file as soon as it is picked', async () => {
+  jest.spyOn(device.fileCache, 'importFile').mockRejectedValue(new Error('ENOENT'));
+  renderAddDocuments();
+
+  await pressControl('button', /^Files/);
+
+  expect(await screen.findByText(/This file could not be read/)).toBeVisible();
 });
 
 it('offers no sensitive category to a contributor without sensitive access', async () => {

@@ -3,10 +3,12 @@ import type {
   UpdateDocumentRequest,
 } from '@kinrelay/shared/documents/documentSchemas';
 import type { PickedFile } from '@/services/documentPicker/DocumentPicker';
-import { createPersistedUserStore, createUserStore } from '@/store/createStores';
+import { createPersistedUserStore } from '@/store/createStores';
 
 export interface TitledFile extends PickedFile {
   title: string;
+  /** The draft's copy in the file cache. A file of unacceptable size has none. */
+  path?: string;
 }
 
 /** A missing key has not been answered yet. */
@@ -17,8 +19,10 @@ export interface UploadDraft {
   fields: FilingFields;
 }
 
-/** By record id. Not persisted, because a picker's URIs end with the process. */
-export const useUploadDraftStore = createUserStore<Record<string, UploadDraft | undefined>>({});
+/** By record id. */
+export const useUploadDraftStore = createPersistedUserStore<
+  Record<string, UploadDraft | undefined>
+>('uploadDrafts', {});
 
 /** By document id. */
 export const useDocumentDraftStore = createPersistedUserStore<

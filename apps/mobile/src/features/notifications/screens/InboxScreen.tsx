@@ -6,7 +6,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { InboxRow } from '../components/InboxRow';
 import { NotificationDialog } from '../components/NotificationDialog';
 import { useInbox } from '../hooks/useInbox';
@@ -14,7 +14,7 @@ import { useInbox } from '../hooks/useInbox';
 export function InboxScreen(): ReactNode {
   const inbox = useInbox();
   const [dialog, setDialog] = useState<{ notification: InboxNotification; isOpen: boolean }>();
-  const now = getServices().clock.now();
+  const now = useCurrentTime();
 
   function handleEndReached(): void {
     if (inbox.hasNextPage && !inbox.isFetching) {

@@ -4,6 +4,7 @@ import type { FieldValues } from '@kinrelay/shared/records/fieldDeclarations';
 import { listInvalidKeys, validateFields } from '@kinrelay/shared/records/validateFields';
 import isEqual from 'fast-deep-equal';
 import { createTaskQueue } from '@/services/createTaskQueue';
+import { getServices } from '@/services/Services';
 import { enqueueEdit } from '@/store/enqueueEdit';
 import { getRecord } from '@/store/recordSelectors';
 import {
@@ -48,7 +49,11 @@ async function publishValidFields(target: FormTarget): Promise<void> {
   }
 
   const savedFields = getSavedItem(record, target)?.fields ?? {};
-  const errors = validateFields(scope, { ...savedFields, ...draft.fields });
+  const errors = validateFields(
+    scope,
+    { ...savedFields, ...draft.fields },
+    getServices().clock.now()
+  );
   saveDraft({ ...draft, errors });
 
   const isValid = (key: string): boolean => !listInvalidKeys(errors).includes(key);

@@ -1,19 +1,17 @@
 import { MINUTE_MS } from '@kinrelay/shared/common/dates';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useIsAppActive } from '@/features/sync/hooks/useIsAppActive';
 import { getServices } from '@/services/Services';
 
-/** Updates each minute, so that a screen left open overnight shows what has become overdue. */
+/** Renders again each minute and on return to the foreground, since a screen can stay open for days. */
 export function useCurrentTime(): Date {
-  const { clock } = getServices();
   const isAppActive = useIsAppActive();
-  const [now, setNow] = useState(() => clock.now());
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => {
     if (isAppActive) {
-      setNow(clock.now());
-      const timer = setInterval(() => setNow(clock.now()), MINUTE_MS);
+      const timer = setInterval(forceRender, MINUTE_MS);
       return () => clearInterval(timer);
     }
-  }, [clock, isAppActive]);
-  return now;
+  }, [isAppActive]);
+  return getServices().clock.now();
 }

@@ -7,9 +7,10 @@ import {
   type Reminder,
   type ReminderFields,
 } from '@kinrelay/shared/reminders/reminderSchemas';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { createId } from '@/services/createId';
+import { createPersistedUserStore } from '@/store/createStores';
 
 export interface ReminderFormValues extends Omit<
   ReminderFields,
@@ -28,6 +29,17 @@ export interface ReminderFormState {
   /** Returns the edit to queue, or `null` after setting `errors`. */
   buildEdit: () => ReminderEdit | null;
 }
+
+interface ReminderDraft {
+  base?: Reminder;
+  values: ReminderFormValues;
+}
+
+/** Holds a form only while it is open, so an entry that remains was left by a kill. */
+const useReminderDraftStore = createPersistedUserStore<Record<string, ReminderDraft | undefined>>(
+  'reminderDrafts',
+  {}
+);
 
 const NEW_REMINDER_VALUES: ReminderFormValues = {
   type: 'appointment',
@@ -60,12 +72,22 @@ function buildUpdateEdit(base: Reminder, fields: ReminderFields): ReminderEdit {
 }
 
 export function useReminderForm(record: RecordSnapshot, reminder?: Reminder): ReminderFormState {
+  const draftKey = `${record.id}/${reminder?.id ?? 'new'}`;
+  const draft = useReminderDraftStore.getState()[draftKey];
   // Fixed when the form opens, so that saving does not undo another person's later change.
-  const [base] = useState(reminder);
+  const [base] = useState(draft?.base ?? reminder);
   const [newReminderId] = useState(createId);
   const initialValues = base ? toFormValues(base) : NEW_REMINDER_VALUES;
-  const [values, setValues] = useState(initialValues);
+  const [values, setValues] = useState(draft?.values ?? initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const hasChanges = !shallow(values, initialValues);
+
+  useEffect(() => {
+    if (hasChanges) {
+      useReminderDraftStore.setState({ [draftKey]: { base, values } });
+      return () => void useReminderDraftStore.setState({ [draftKey]: undefined });
+    }
+  }, [draftKey, base, values, hasChanges]);
 
   const { data: fields, error } = reminderFieldsSchema.safeParse({
     ...values,
@@ -92,7 +114,7 @@ export function useReminderForm(record: RecordSnapshot, reminder?: Reminder): Re
   return {
     values,
     errors: hasSubmitted ? errors : {},
-    hasChanges: !shallow(values, initialValues),
+    hasChanges,
     updateValues: (changes) => setValues((current) => ({ ...current, ...changes })),
     buildEdit,
   };

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowCard } from '@/components/ui/RowCard';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 
 const ROUTE_BY_WARNING_KIND = {
   noAutomaticRelease: 'Handoff',
@@ -19,7 +19,7 @@ interface WarningListProps {
 
 export function WarningList({ record }: WarningListProps): ReactNode {
   const navigation = useNavigation();
-  const warnings = getRecordWarnings(record, getServices().clock.now());
+  const warnings = getRecordWarnings(record, useCurrentTime());
   if (warnings.length === 0) {
     return null;
   }
