@@ -92,7 +92,7 @@ function listUrlMutations(request, values) {
 }
 
 /** Lists each replacement of one field of `request` that leaves the request parseable. */
-export function listFieldMutations(request) {
+function listFieldMutations(request) {
   const bodyMutations = listPaths(request.body).flatMap((path) =>
     [...JSON_VALUES, undefined].map((value) => ({
       field: path.join('.'),
@@ -104,7 +104,7 @@ export function listFieldMutations(request) {
 }
 
 /** Lists each replacement of a header, a URL segment or the whole body of `request`. */
-export function listEncodingMutations(request) {
+function listEncodingMutations(request) {
   const replacements = [
     ...MALFORMED_BODIES.map((json) => ({ json })),
     ...MALFORMED_HEADERS.map((headers) => ({ headers })),
@@ -116,5 +116,12 @@ export function listEncodingMutations(request) {
       value: JSON.stringify(replacement),
       apply: (valid) => ({ ...valid, ...replacement }),
     })),
+  ];
+}
+
+export function listMutations(request) {
+  return [
+    ...listFieldMutations(request).map((mutation) => ({ ...mutation, isParseable: true })),
+    ...listEncodingMutations(request),
   ];
 }
