@@ -11,3 +11,18 @@ export function definePreparedQuery<Query>(
     return query;
   };
 }
+
+/** `definePreparedQuery` for a statement with variants, which `getKey` tells apart. */
+export function defineKeyedQuery<Variant, Query>(
+  getKey: (variant: Variant) => string,
+  prepareQuery: (database: Queryable, variant: Variant) => Query
+): (database: Queryable, variant: Variant) => Query {
+  const getQueries = definePreparedQuery(() => new Map<string, Query>());
+  return (database, variant) => {
+    const queryByKey = getQueries(database);
+    const key = getKey(variant);
+    const query = queryByKey.get(key) ?? prepareQuery(database, variant);
+    queryByKey.set(key, query);
+    return query;
+  };
+}

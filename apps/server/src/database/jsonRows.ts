@@ -1,14 +1,12 @@
 import { is, sql, type GetColumnData, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { PgColumn, QueryBuilder, type PgSelectBuilder } from 'drizzle-orm/pg-core';
+import { PgColumn, type PgSelectBuilder } from 'drizzle-orm/pg-core';
 import type { Encrypted, KeyRing } from '../services/encryption/KeyRing';
 import type { Queryable } from './database';
 import { definePreparedQuery } from './definePreparedQuery';
 import { getOnlyRow } from './getOnlyRow';
+import { subqueryBuilder } from './subqueryBuilder';
 
 const ISO_TIMESTAMP_FORMAT = sql.raw(`'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`);
-
-/** Builds a subquery that belongs to no connection. */
-export const subqueryBuilder = new QueryBuilder({ casing: 'snake_case' });
 
 type Selection = Record<string, PgColumn | SQL>;
 
@@ -92,4 +90,12 @@ export function decryptJsonRow<Value>(
   { id, content }: { id: string; content: EncryptedHex<Value> }
 ): Value {
   return keyRing.decrypt({ id, content: Buffer.from(content, 'hex') });
+}
+
+/** Adds the decrypted fields to `columns` in place, which is much faster than spreading both. */
+export function mergeDecryptedContent<Columns extends { id: string }, Value>(
+  keyRing: KeyRing,
+  { columns, content }: { columns: Columns; content: EncryptedHex<Value> }
+): Columns & Value {
+  return Object.assign(columns, decryptJsonRow(keyRing, { id: columns.id, content }));
 }

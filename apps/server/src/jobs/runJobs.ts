@@ -46,6 +46,7 @@ export async function runJobsUntilAborted(
   dependencies: Dependencies,
   signal: AbortSignal
 ): Promise<void> {
-  setMaxListeners(JOBS.length, signal);
+  // Each job's timer listens to `signal`, and so may the caller.
+  setMaxListeners(JOBS.length + 1, signal);
   await Promise.all(JOBS.map((job) => repeatJob(dependencies, job, signal)));
 }

@@ -131,13 +131,13 @@ describe('replayEditQueue', () => {
     return result;
   }
 
-  it('sends 1,000 edits in order with 21 writes of the queue', async () => {
-    const entries = Array.from({ length: 1000 }, () => buildDoseEntry());
+  it.each([1000, 10_000])('sends %i edits in order with 11 writes of the queue', async (length) => {
+    const entries = Array.from({ length }, () => buildDoseEntry());
 
     const { sentKeys, saveCount } = await replayEntries(entries);
 
     expect(sentKeys).toEqual(entries.map((entry) => entry.id));
-    expect(saveCount).toBe(21);
+    expect(saveCount).toBe(11);
   });
 
   it.each([

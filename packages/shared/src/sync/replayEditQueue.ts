@@ -15,7 +15,9 @@ import {
 /** After this many failures, edits of other items are sent ahead of the failing one. */
 export const MAX_BLOCKING_FAILURE_COUNT = 2;
 /** Each save encrypts the whole queue. An unsaved acknowledgement only costs a repeated request. */
-const MAX_UNSAVED_STATUS_COUNT = 50;
+const MIN_SAVE_BATCH_SIZE = 50;
+/** Keeps the bytes that a replay saves linear in the length of the queue. */
+const MAX_SAVE_BATCH_COUNT = 10;
 const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 /** 0 is a network error. After a 401, `canSend` is false until the user signs in again. */
 const RETRIED_STATUS_CODES = [0, 401, 408, 429];
@@ -89,6 +91,7 @@ export async function replayEditQueue(queue: EditQueueDependencies): Promise<voi
   }
   await saveStatuses();
 
+  const saveBatchSize = Math.max(MIN_SAVE_BATCH_SIZE, pendingEntries.length / MAX_SAVE_BATCH_COUNT);
   const blockedEntries: QueuedEdit[] = [];
   for (const entry of pendingEntries) {
     if (!queue.canSend()) {
@@ -106,10 +109,7 @@ export async function replayEditQueue(queue: EditQueueDependencies): Promise<voi
         break;
       }
       blockedEntries.push(entry);
-    } else if (
-      status.state !== 'acknowledged' ||
-      unsavedStatuses.size >= MAX_UNSAVED_STATUS_COUNT
-    ) {
+    } else if (status.state !== 'acknowledged' || unsavedStatuses.size >= saveBatchSize) {
       await saveStatuses();
     }
   }

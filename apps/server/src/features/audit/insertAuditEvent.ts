@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getAuditKind, type AuditAction } from '@kinrelay/shared/audit/auditActions';
-import { sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
+import { buildInsert, executeWrites, type Write } from '../../database/executeWrites';
 import type { TransactionContext } from '../../database/runInTransaction';
 import type { Caller } from '../auth/authenticateSession';
 import { auditEvents } from './tables';
@@ -17,29 +16,12 @@ export interface AuditEventInput {
   targetLabel?: string;
 }
 
-const getEventInsert = definePreparedQuery((database) =>
-  database
-    .insert(auditEvents)
-    .values({
-      id: sql.placeholder('id'),
-      recordId: sql.placeholder('recordId'),
-      actorId: sql.placeholder('actorId'),
-      action: sql.placeholder('action'),
-      kind: sql.placeholder('kind'),
-      target: sql.placeholder('target'),
-      at: sql.placeholder('at'),
-      ip: sql.placeholder('ip'),
-      content: sql.placeholder('content'),
-    })
-    .prepare('insert_audit_event')
-);
-
-export async function insertAuditEvent(
-  { database, keyRing, now }: TransactionContext,
+export function buildAuditEventInsert(
+  { keyRing, now }: TransactionContext,
   { recordId, actor, action, target, targetLabel = '' }: AuditEventInput
-): Promise<void> {
+): Write {
   const id = randomUUID();
-  await getEventInsert(database).execute({
+  return buildInsert(auditEvents, {
     id,
     recordId,
     actorId: actor?.userId ?? null,
@@ -50,4 +32,11 @@ export async function insertAuditEvent(
     ip: actor?.ip ?? null,
     content: keyRing.encrypt(id, { actorName: actor?.displayName ?? 'Kinrelay', targetLabel }),
   });
+}
+
+export function insertAuditEvent(
+  context: TransactionContext,
+  input: AuditEventInput
+): Promise<void> {
+  return executeWrites(context.database, [buildAuditEventInsert(context, input)]);
 }

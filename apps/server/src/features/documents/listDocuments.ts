@@ -3,7 +3,7 @@ import type { VaultDocument } from '@kinrelay/shared/documents/documentSchemas';
 import { and, desc, eq, isNotNull, ne, not, or, sql } from 'drizzle-orm';
 import {
   buildJsonObject,
-  decryptJsonRow,
+  mergeDecryptedContent,
   selectJsonRows,
   type RowsOf,
 } from '../../database/jsonRows';
@@ -52,8 +52,5 @@ export function listDocuments(
         ? canWriteDocument(permissions, columns)
         : canReadDocument(permissions, columns)
     )
-    .map(({ columns, content }) => ({
-      ...columns,
-      ...decryptJsonRow(keyRing, { id: columns.id, content }),
-    }));
+    .map((row) => mergeDecryptedContent(keyRing, row));
 }

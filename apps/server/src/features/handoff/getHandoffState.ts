@@ -6,9 +6,9 @@ import {
   buildNullableJsonObject,
   decryptJsonRow,
   selectJsonRows,
-  subqueryBuilder,
   type RowsOf,
 } from '../../database/jsonRows';
+import { subqueryBuilder } from '../../database/subqueryBuilder';
 import type { KeyRing } from '../../services/encryption/KeyRing';
 import { members } from '../members/tables';
 import type { RecordAccess } from '../records/resolveRecordAccess';

@@ -1,5 +1,6 @@
 import { and, eq, exists, type SQL } from 'drizzle-orm';
-import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import { alias } from 'drizzle-orm/pg-core';
+import { subqueryBuilder } from '../../database/subqueryBuilder';
 import { members } from '../members/tables';
 import { handoffRules } from './tables';
 
@@ -8,7 +9,7 @@ const releasedRules = alias(handoffRules, 'released_rules');
 /** SQL condition: one of the member's rules is in state `released`. */
 export function isMemberReleased(): SQL {
   return exists(
-    new QueryBuilder({ casing: 'snake_case' })
+    subqueryBuilder
       .select({ id: releasedRules.id })
       .from(releasedRules)
       .where(and(eq(releasedRules.memberId, members.id), eq(releasedRules.state, 'released')))

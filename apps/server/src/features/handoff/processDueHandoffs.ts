@@ -34,14 +34,18 @@ function createRowProcessor(
   table: WindowTable,
   processRow: RowProcessor['processRow']
 ): RowProcessor {
-  const getWarningQuery = definePreparedQuery((database) =>
-    database
-      .select({ settledAt: notifications.emailSettledAt })
+  const getWarningQuery = definePreparedQuery((database) => {
+    // With a join, a plan cached while no window was open would read every open window.
+    const warningId = database
+      .select({ id: table.warningId })
       .from(table)
-      .innerJoin(notifications, eq(notifications.id, table.warningId))
-      .where(eq(table.id, sql.placeholder('rowId')))
-      .prepare(`select_${getTableName(table)}_warning`)
-  );
+      .where(eq(table.id, sql.placeholder('rowId')));
+    return database
+      .select({ settledAt: notifications.emailSettledAt })
+      .from(notifications)
+      .where(eq(notifications.id, warningId))
+      .prepare(`select_${getTableName(table)}_warning`);
+  });
   return {
     table,
     processRow,

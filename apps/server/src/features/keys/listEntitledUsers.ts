@@ -1,5 +1,6 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
-import { defineJsonRowsQuery, selectJsonRows, subqueryBuilder } from '../../database/jsonRows';
+import { defineJsonRowsQuery, selectJsonRows } from '../../database/jsonRows';
+import { subqueryBuilder } from '../../database/subqueryBuilder';
 import type { QueryContext } from '../../database/runInTransaction';
 import { users } from '../auth/tables';
 import { isMemberActive } from '../members/isMemberActive';

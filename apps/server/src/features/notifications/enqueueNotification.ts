@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, HOUR_MS, SECOND_MS } from '@kinrelay/shared/common/dates';
 import type { NotificationCategory } from '@kinrelay/shared/notifications/notificationSchemas';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../database/definePreparedQuery';
+import { buildInsert, executeWrites } from '../../database/executeWrites';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import type { TransactionContext } from '../../database/runInTransaction';
 import { users } from '../auth/tables';
@@ -32,6 +34,14 @@ function isUrgentCategory(category: NotificationCategory): boolean {
   return category === 'handoff' || category === 'security';
 }
 
+const getAddressesQuery = definePreparedQuery((database) =>
+  database
+    .select({ email: users.email, secondEmail: users.secondEmail })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('select_user_addresses')
+);
+
 async function listAddresses(
   { database }: TransactionContext,
   { recipient, category }: NotificationInput
@@ -39,12 +49,7 @@ async function listAddresses(
   if (!('userId' in recipient)) {
     return [recipient.email];
   }
-  const { email, secondEmail } = getOnlyRow(
-    await database
-      .select({ email: users.email, secondEmail: users.secondEmail })
-      .from(users)
-      .where(eq(users.id, recipient.userId))
-  );
+  const { email, secondEmail } = getOnlyRow(await getAddressesQuery(database).execute(recipient));
   return secondEmail && isUrgentCategory(category) ? [email, secondEmail] : [email];
 }
 
@@ -85,7 +90,7 @@ export async function enqueueNotification(
   const { recipient, recordId, category, kind, title, paragraphs, linkPath, digestKey } = input;
   const id = randomUUID();
   const schedule = await getEmailSchedule(context, input);
-  await database.insert(notifications).values({
+  const notificationInsert = buildInsert(notifications, {
     id,
     ...recipient,
     recordId,
@@ -99,10 +104,10 @@ export async function enqueueNotification(
 
   const addresses = await listAddresses(context, input);
   const email = { ...schedule, notificationId: id, isUrgent: isUrgentCategory(category) };
-  await database
-    .insert(pendingEmails)
-    .values(addresses.map((address) => ({ ...email, address })))
-    .onConflictDoNothing({ target: pendingEmails.digestId });
+  const emailInserts = addresses.map((address) =>
+    buildInsert(pendingEmails, { ...email, address }, pendingEmails.digestId)
+  );
+  await executeWrites(database, [notificationInsert, ...emailInserts]);
 
   if ('userId' in recipient) {
     pushEvents.push({ type: 'notification', userId: recipient.userId, notificationId: id });

@@ -1,5 +1,5 @@
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@kinrelay/shared/common/dates';
-import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { definePreparedQuery } from '../../database/definePreparedQuery';
 import { runInTransaction } from '../../database/runInTransaction';
@@ -28,6 +28,25 @@ const getDueEmailQuery = definePreparedQuery((database) =>
     .prepare('lock_due_email')
 );
 
+const getEmailDelete = definePreparedQuery((database) =>
+  database
+    .delete(pendingEmails)
+    .where(eq(pendingEmails.id, sql.placeholder('id')))
+    .prepare('delete_pending_email')
+);
+
+const getSettlementUpdate = definePreparedQuery((database) => {
+  const isCovered = or(
+    eq(notifications.id, sql.placeholder('notificationId')),
+    eq(notifications.digestId, sql.placeholder('digestId'))
+  );
+  return database
+    .update(notifications)
+    .set({ emailSettledAt: sql`${sql.placeholder('now')}` })
+    .where(and(isCovered, isNull(notifications.emailSettledAt)))
+    .prepare('settle_notifications');
+});
+
 async function scheduleRetry(database: Queryable, email: PendingEmail, now: Date): Promise<void> {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** email.failureCount, MAX_RETRY_DELAY_MS);
   await database
@@ -42,7 +61,7 @@ async function settleEmail(
   outcome: MailOutcome | 'skipped',
   now: Date
 ): Promise<void> {
-  await database.delete(pendingEmails).where(eq(pendingEmails.id, id));
+  await getEmailDelete(database).execute({ id });
   // A refusal starts no hand-off window while the other address may still take the warning.
   const isSettled =
     outcome === 'accepted' ||
@@ -50,13 +69,7 @@ async function settleEmail(
       (await database.$count(pendingEmails, eq(pendingEmails.notificationId, notificationId))) ===
         0);
   if (isSettled) {
-    const isCovered = digestId
-      ? eq(notifications.digestId, digestId)
-      : eq(notifications.id, notificationId);
-    await database
-      .update(notifications)
-      .set({ emailSettledAt: now })
-      .where(and(isCovered, isNull(notifications.emailSettledAt)));
+    await getSettlementUpdate(database).execute({ notificationId, digestId, now });
   }
 }
 

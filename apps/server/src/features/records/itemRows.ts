@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { FieldValues } from '@kinrelay/shared/records/fieldDeclarations';
 import { isListScope, type RecordScope } from '@kinrelay/shared/records/scopes';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../database/database';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
+import { defineKeyedQuery } from '../../database/definePreparedQuery';
+import type { Write } from '../../database/executeWrites';
 import type { QueryContext, TransactionContext } from '../../database/runInTransaction';
 import { ConflictError } from '../../http/errors';
 import { careRecords, LIST_TABLES, safetyFlags, sections } from './tables';
@@ -49,39 +49,13 @@ function getItemLocation(scope: RecordScope): { table: ItemTable; condition: SQL
   };
 }
 
-/** `definePreparedQuery` for a statement that differs by scope. */
-function defineScopeQuery<Query>(
-  prepareQuery: (database: Queryable, scope: RecordScope) => Query
-): (database: Queryable, scope: RecordScope) => Query {
-  const getQueries = definePreparedQuery(() => new Map<RecordScope, Query>());
-  return (database, scope) => {
-    const queryByScope = getQueries(database);
-    const query = queryByScope.get(scope) ?? prepareQuery(database, scope);
-    queryByScope.set(scope, query);
-    return query;
-  };
-}
-
-const getItemQuery = defineScopeQuery((database, scope) => {
+const getItemQuery = defineKeyedQuery(String, (database, scope: RecordScope) => {
   const { table, condition } = getItemLocation(scope);
   return database
     .select({ id: table.id, content: table.content })
     .from(table)
     .where(condition)
     .prepare(`select_${scope}_item`);
-});
-
-const getItemUpdate = defineScopeQuery((database, scope) => {
-  const { table } = getItemLocation(scope);
-  return database
-    .update(table)
-    .set({
-      content: sql`${sql.placeholder('content')}`,
-      updatedAt: sql`${sql.placeholder('updatedAt')}`,
-      updatedBy: sql`${sql.placeholder('updatedBy')}`,
-    })
-    .where(eq(table.id, sql.placeholder('id')))
-    .prepare(`update_${scope}_item`);
 });
 
 export async function findStoredItem(
@@ -92,25 +66,46 @@ export async function findStoredItem(
   return row && { rowId: row.id, fields: keyRing.decrypt(row) };
 }
 
-export async function writeItemRow(
+/** With `fields` null, the write deletes the row. */
+export function buildItemRowChange(
+  { keyRing, now }: TransactionContext,
+  authorId: string,
+  { rowId: id }: StoredItem,
+  { scope, fields }: ItemWrite
+): Write {
+  const { table } = getItemLocation(scope);
+  if (!fields) {
+    return {
+      name: `delete_${scope}_item`,
+      values: { id },
+      buildStatement: (database, getPlaceholder) =>
+        database.delete(table).where(eq(table.id, getPlaceholder('id'))),
+    };
+  }
+  return {
+    name: `update_${scope}_item`,
+    values: { id, content: keyRing.encrypt(id, fields), now, authorId },
+    buildStatement: (database, getPlaceholder) =>
+      database
+        .update(table)
+        .set({
+          content: getPlaceholder('content'),
+          updatedAt: getPlaceholder('now'),
+          updatedBy: getPlaceholder('authorId'),
+        })
+        .where(eq(table.id, getPlaceholder('id'))),
+  };
+}
+
+export async function insertItemRow(
   { database, keyRing, now }: TransactionContext,
   authorId: string,
-  { recordId, scope, itemId, storedItem, fields }: ItemWrite
+  { recordId, scope, itemId, fields }: ItemKey & { fields: FieldValues }
 ): Promise<void> {
-  const id = storedItem?.rowId ?? itemId ?? randomUUID();
-  if (!fields) {
-    const { table } = getItemLocation(scope);
-    await database.delete(table).where(eq(table.id, id));
-    return;
-  }
-
-  const values = { id, content: keyRing.encrypt(id, fields), updatedAt: now, updatedBy: authorId };
-  if (storedItem) {
-    await getItemUpdate(database, scope).execute(values);
-    return;
-  }
+  const id = itemId ?? randomUUID();
+  const content = keyRing.encrypt(id, fields);
   // Only `sections` has a `key` column; Drizzle ignores the value for the other tables.
-  const row = { ...values, recordId, key: scope };
+  const row = { id, recordId, key: scope, content, updatedAt: now, updatedBy: authorId };
   const { rowCount } = await database
     .insert(getItemLocation(scope).table)
     .values(row)

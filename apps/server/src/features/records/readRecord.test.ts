@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@kinrelay/shared/common/dates';
+import { recordSnapshotSchema } from '@kinrelay/shared/records/recordSchemas';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { seedDemoFamily } from '../../../dev/demo/seedDemoFamily';
 import { createTestServer } from '../../../test/createTestServer';
 import {
   createMemberFixture,
@@ -63,6 +65,16 @@ describe('GET /records', () => {
 });
 
 describe('GET /records/:recordId', () => {
+  it('returns exactly the fields that recordSnapshotSchema declares', async () => {
+    const { recordId, owner, successor } = await seedDemoFamily(server.app, server.dependencies);
+    const requestsUrl = `/records/${recordId}/emergency-requests`;
+    await successor.sendRequest({ method: 'POST', url: requestsUrl, data: { reason: 'A fall' } });
+
+    const response = await server.createClient(owner.token).get(`/records/${recordId}`);
+
+    expect(response.json()).toEqual(recordSnapshotSchema.parse(response.json()));
+  });
+
   it('returns 304 with no body for an unchanged record', async () => {
     const { refreshCopy } = await createViewerFixture();
 

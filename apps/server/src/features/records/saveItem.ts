@@ -2,11 +2,12 @@ import { getItemTitle } from '@kinrelay/shared/records/formatFields';
 import { isListScope, SCOPE_LABELS } from '@kinrelay/shared/records/scopes';
 import { pickChangedFields } from '@kinrelay/shared/sync/fieldDifferences';
 import type { ItemAction } from '@kinrelay/shared/sync/syncSchemas';
+import { executeWrites } from '../../database/executeWrites';
 import type { TransactionContext } from '../../database/runInTransaction';
-import { insertAuditEvent } from '../audit/insertAuditEvent';
+import { buildAuditEventInsert } from '../audit/insertAuditEvent';
 import { syncItemReminders } from '../reminders/syncLinkedReminders';
-import { insertItemVersion } from '../sync/itemVersions';
-import { writeItemRow, type ItemWrite } from './itemRows';
+import { buildItemVersionInsert } from '../sync/itemVersions';
+import { buildItemRowChange, insertItemRow, type ItemWrite } from './itemRows';
 import { notifyOwnerOfEdit, type Editor } from './notifyOwnerOfEdit';
 
 /**
@@ -29,8 +30,7 @@ export async function saveItem(
 
   const authorId = editor.caller.userId;
   const itemTitle = getItemTitle(scope, write.fields ?? previousFields);
-  await writeItemRow(context, authorId, write);
-  await insertItemVersion(context, {
+  const versionInsert = buildItemVersionInsert(context, {
     recordId,
     scope,
     itemId,
@@ -39,13 +39,21 @@ export async function saveItem(
     itemTitle,
     changes,
   });
-  await insertAuditEvent(context, {
+  const auditInsert = buildAuditEventInsert(context, {
     recordId,
     actor: editor.caller,
     action: `item.${action}`,
     target: itemId ?? scope,
     targetLabel: isListScope(scope) ? `${itemTitle} (${SCOPE_LABELS[scope]})` : `“${itemTitle}”`,
   });
+  const writes = [versionInsert, auditInsert];
+  if (write.storedItem) {
+    writes.push(buildItemRowChange(context, authorId, write.storedItem, write));
+  } else {
+    await insertItemRow(context, authorId, { ...write, fields });
+  }
+  await executeWrites(context.database, writes);
+
   await syncItemReminders(context, { recordId, scope, itemId, previousFields, fields });
   await notifyOwnerOfEdit(context, editor, scope);
 }

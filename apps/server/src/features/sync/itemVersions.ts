@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { FieldChanges } from '@kinrelay/shared/records/itemEdits';
 import type { ItemAction, ItemVersion } from '@kinrelay/shared/sync/syncSchemas';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../database/definePreparedQuery';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { buildInsert, type Write } from '../../database/executeWrites';
 import type { QueryContext, TransactionContext } from '../../database/runInTransaction';
 import { users } from '../auth/tables';
 import type { ItemKey } from '../records/itemRows';
@@ -17,29 +17,13 @@ interface ItemVersionInput extends ItemKey {
 
 type StoredVersion = ItemVersion & { sequence: number };
 
-const getVersionInsert = definePreparedQuery((database) =>
-  database
-    .insert(itemVersions)
-    .values({
-      id: sql.placeholder('id'),
-      recordId: sql.placeholder('recordId'),
-      scope: sql.placeholder('scope'),
-      itemId: sql.placeholder('itemId'),
-      action: sql.placeholder('action'),
-      authorId: sql.placeholder('authorId'),
-      changedAt: sql.placeholder('changedAt'),
-      content: sql.placeholder('content'),
-    })
-    .prepare('insert_item_version')
-);
-
-export async function insertItemVersion(
-  { database, keyRing, now }: TransactionContext,
+export function buildItemVersionInsert(
+  { keyRing, now }: TransactionContext,
   { itemTitle, changes, ...columns }: ItemVersionInput
-): Promise<void> {
+): Write {
   const id = randomUUID();
   const content = keyRing.encrypt(id, { itemTitle, ...changes });
-  await getVersionInsert(database).execute({ ...columns, id, changedAt: now, content });
+  return buildInsert(itemVersions, { id, changedAt: now, content, ...columns });
 }
 
 /** Returns unfiltered versions, newest first. With `itemId` null, those of the whole scope. */
