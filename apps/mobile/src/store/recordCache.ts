@@ -55,10 +55,13 @@ function writeSnapshot(file: TaggedSnapshot): Promise<void> {
   return trackStorageWrite(fileName, writeEncryptedJson(fileName, file));
 }
 
+export function isSnapshotUnsaved(recordId: string): boolean {
+  return useStorageErrorStore.getState().failedNames.includes(getFileName(recordId));
+}
+
 export function rewriteUnsavedSnapshots(): void {
-  const { failedNames } = useStorageErrorStore.getState();
   const { snapshots, etagByRecordId } = useRecordCacheStore.getState();
-  for (const snapshot of snapshots.filter(({ id }) => failedNames.includes(getFileName(id)))) {
+  for (const snapshot of snapshots.filter(({ id }) => isSnapshotUnsaved(id))) {
     void writeSnapshot({ snapshot, etag: etagByRecordId[snapshot.id] });
   }
 }

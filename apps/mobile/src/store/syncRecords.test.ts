@@ -164,6 +164,21 @@ describe('the edit queue', () => {
     expect(getQueuedEdits()).toEqual([]);
   });
 
+  it('shows an acknowledged edit after a restart when its snapshot did not fit on disk', async () => {
+    device.fileCache.writeText = async (path, text) => {
+      if (path.startsWith('state/records/')) {
+        throw new Error('ENOSPC');
+      }
+      device.fileCache.files.set(path, text);
+    };
+    setServerRecords(device.api, { ...SNAPSHOT, revision: 2 });
+    await submitDoseEdit({ data: { revision: 2 } });
+
+    await restartApp(device);
+
+    expect(getDose()).toBe('125 mg');
+  });
+
   it('does not take the page of a captive portal for an acknowledgement', async () => {
     await submitDoseEdit({ data: '<html>Hospital Wi-Fi</html>' });
 

@@ -5,6 +5,7 @@ import { createSerialRunner } from './createSerialRunner';
 import { rewriteUnsavedStores } from './createStores';
 import {
   createCacheGuard,
+  isSnapshotUnsaved,
   markRecordSynced,
   removeCachedRecord,
   rewriteUnsavedSnapshots,
@@ -26,12 +27,15 @@ async function downloadRecord(recordId: string): Promise<void> {
   if (!isCacheCurrent()) {
     return;
   }
-  markRecordSynced(recordId);
   if (file) {
     await saveSnapshot(file);
   }
+  // Until the snapshot is on disk, a restart shows the older one, with its sync time and its edits.
+  if (!isCacheCurrent() || isSnapshotUnsaved(recordId)) {
+    return;
+  }
 
-  // Only now that the snapshot is on disk may the edits that it contains leave the queue.
+  markRecordSynced(recordId);
   const snapshot = findSnapshot(recordId);
   const entries = getQueuedEdits();
   const remainingEntries = snapshot ? removeSyncedEdits(entries, snapshot) : entries;
