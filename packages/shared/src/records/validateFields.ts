@@ -97,7 +97,7 @@ function getFutureDateErrors(scope: RecordScope, fields: FieldValues, now: Date)
  * Validates all the `fields` of one form or list item, which may be unparsed JSON. The result is
  * empty when they can be saved.
  */
-export function validateFields(scope: RecordScope, fields: FieldValues, now?: Date): FieldErrors {
+export function validateFields(scope: RecordScope, fields: FieldValues, now: Date): FieldErrors {
   const issues = getFieldValuesSchema(scope).safeParse(fields).error?.issues ?? [];
   const schemaErrors = Object.fromEntries(
     issues.map((issue) => [getIssuePath(issue), issue.message])
@@ -110,7 +110,7 @@ export function validateFields(scope: RecordScope, fields: FieldValues, now?: Da
   return {
     ...getDeclarationErrors(getScopeFields(scope), fields),
     ...(isTaper && getTaperStepErrors(getGroupRows(fields.taperSteps))),
-    ...(now && getFutureDateErrors(scope, fields, now)),
+    ...getFutureDateErrors(scope, fields, now),
     ...schemaErrors,
   };
 }

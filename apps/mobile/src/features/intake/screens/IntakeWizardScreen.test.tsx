@@ -3,6 +3,7 @@ import { buildId, buildList, buildRecordSnapshot } from '@kinrelay/shared/test/b
 import { StackActions } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { pickDate } from '../../../../test/fakes/FakeDatePicker';
 import { pressControl, reloadStoreFromDisk, typeText } from '../../../../test/formActions';
 import { listQueuedEdits, setCachedRecords } from '../../../../test/recordFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -47,6 +48,16 @@ describe('IntakeWizardScreen', () => {
 
     expect(screen.getByText('Check “Full name”.')).toBeOnTheScreen();
     expect(screen.getByText('Step 1 of 6')).toBeOnTheScreen();
+  });
+
+  it('refuses a birth date in the future, beside the field', async () => {
+    renderWizard();
+
+    pickDate('Date of birth', '2090-03-01');
+    await pressControl('button', 'Continue');
+
+    expect(screen.getByText('Choose today or an earlier date.')).toBeOnTheScreen();
+    expect(listQueuedEdits()).toEqual([]);
   });
 
   it('moves the screen reader’s focus to the heading of the next step', async () => {
