@@ -8,7 +8,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { AuditEventRow } from '../components/AuditEventRow';
 import { AuditToolbar } from '../components/AuditToolbar';
 import { useAuditEvents } from '../hooks/useAuditEvents';
@@ -16,6 +16,7 @@ import { useAuditEvents } from '../hooks/useAuditEvents';
 export function AuditLogScreen({ route }: StaticScreenProps<{ recordId: string }>): ReactNode {
   const { recordId } = route.params;
   const [filter, setFilter] = useState<AuditFilter>({});
+  const now = useCurrentTime();
   const query = useAuditEvents(recordId, filter);
   const events = query.data ?? [];
 
@@ -56,7 +57,7 @@ export function AuditLogScreen({ route }: StaticScreenProps<{ recordId: string }
   return (
     <Screen title="Activity log" isScrollable={false}>
       <GroupedList
-        groups={groupByDay(events, (event) => event.at, getServices().clock.now())}
+        groups={groupByDay(events, (event) => event.at, now)}
         renderRow={(event) => <AuditEventRow event={event} />}
         header={<AuditToolbar recordId={recordId} filter={filter} onFilterChange={setFilter} />}
         footer={footer}

@@ -12,7 +12,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { getFileKind } from '../getFileKind';
 import { useCachedDocumentsStore } from '../store/documentCache';
 import { DocumentThumbnail } from './DocumentThumbnail';
@@ -25,8 +25,11 @@ interface DocumentRowProps {
   document: VaultDocument;
 }
 
-function getExpiryPill(expiresOn: string, timeZone: string): ComponentProps<typeof StatusPill> {
-  const now = getServices().clock.now();
+function getExpiryPill(
+  expiresOn: string,
+  timeZone: string,
+  now: Date
+): ComponentProps<typeof StatusPill> {
   if (expiresOn < getCalendarDate(now, timeZone)) {
     return { label: `Expired ${formatDate(expiresOn)}`, tone: 'error' };
   }
@@ -39,13 +42,16 @@ function getExpiryPill(expiresOn: string, timeZone: string): ComponentProps<type
 
 export function DocumentRow({ record, document }: DocumentRowProps): ReactNode {
   const navigation = useNavigation();
+  const now = useCurrentTime();
   const isCached = useCachedDocumentsStore((state) => state[record.id]?.includes(document.id));
   const isClean = document.scanState === 'clean';
   const facts = [getFileKind(document.mime).label, formatFileSize(document.sizeBytes)];
   if (isCached) {
     facts.push('On this phone');
   }
-  const expiryPill = document.expiresOn ? getExpiryPill(document.expiresOn, record.timeZone) : null;
+  const expiryPill = document.expiresOn
+    ? getExpiryPill(document.expiresOn, record.timeZone, now)
+    : null;
   const pill = isClean ? expiryPill : SCANNING_PILL;
 
   function handleOpen(): void {

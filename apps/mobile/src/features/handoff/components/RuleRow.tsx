@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { useCheckInStore } from '@/store/useCheckInStore';
 import { SPACING } from '@/theme/metrics';
 import { RULE_DISPLAY } from '../ruleDisplay';
@@ -18,6 +18,7 @@ interface RuleRowProps {
 
 export function RuleRow({ successor, trigger }: RuleRowProps): ReactNode {
   const navigation = useNavigation();
+  const now = useCurrentTime();
   const checkIn = useCheckInStore((state) => state.checkIn);
   const { recordId, memberId, name, rules, request } = successor;
   const rule = rules[trigger];
@@ -30,7 +31,6 @@ export function RuleRow({ successor, trigger }: RuleRowProps): ReactNode {
   }
 
   const { decideBy } = trigger === 'emergency' && request?.state === 'open' ? request : rule;
-  const now = getServices().clock.now();
   return (
     <View>
       <ListRow
