@@ -35,7 +35,12 @@ body,
 }
 
 /* Paper draws its own focus outline around a text input. */
-#root input:not([type='date'], [type='time']),
-#root textarea {
+input:not([type='checkbox'], [type='date'], [type='time']),
+textarea {
   outline: none;
+}
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
 }

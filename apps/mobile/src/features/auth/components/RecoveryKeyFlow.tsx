@@ -6,8 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { TextField } from '@/components/ui/TextField';
+import { removeExportFiles } from '@/services/exportFiles';
 import { parseField, splitFormError } from '../formErrors';
-import { removeRecoveryKeyFile } from '../recoveryKeyFile';
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 import { StepScreen, type FlowHeader } from './StepScreen';
 
@@ -44,7 +44,7 @@ export function RecoveryKeyFlow({
   const handleShowKey = (): void => setIsSaved(false);
   const { fieldError, noticeProps } = splitFormError(confirmation.error, handleConfirm);
 
-  useEffect(() => () => void removeRecoveryKeyFile(), []);
+  useEffect(() => () => void removeExportFiles(), []);
 
   if (!isSaved) {
     return (
@@ -52,7 +52,7 @@ export function RecoveryKeyFlow({
         header={header}
         icon="key-outline"
         heading="Save your recovery key"
-        message="If you lose your phone, this key gets you back in and unlocks protected numbers, such as a Medicaid ID."
+        message="If you lose your phone, this key gets you back in and unlocks protected numbers, such as the Medicaid number."
         footer={<Button label="I have saved it" onPress={() => setIsSaved(true)} />}
       >
         {notice}

@@ -19,7 +19,7 @@ import { setUpDevice } from '../../../../test/setUpDevice';
 import { EnrolmentScreen } from './EnrolmentScreen';
 
 const NEW_USER = buildUser({ mfaEnrolled: false, secondEmail: null });
-const KEY_FILE_PATH = 'files/Kinrelay recovery key.txt';
+const KEY_FILE_PATH = 'files/exports/Kinrelay recovery key.txt';
 
 const device = setUpDevice();
 

@@ -1,9 +1,4 @@
-import {
-  decryptField,
-  encryptField,
-  type FieldLocation,
-} from '@kinrelay/shared/keys/fieldEncryption';
-import type { RecordKey } from '@kinrelay/shared/keys/recordKey';
+import { encryptField, type FieldLocation } from '@kinrelay/shared/keys/fieldEncryption';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
@@ -14,6 +9,7 @@ import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { useRecordKey } from '../hooks/useRecordKey';
 import { useRevealState } from '../hooks/useRevealState';
+import { tryDecryptField } from '../tryDecryptField';
 import { MaskedValue } from './MaskedValue';
 import { SensitiveFieldFrame } from './SensitiveFieldFrame';
 import { UnreadableValue } from './UnreadableValue';
@@ -30,19 +26,6 @@ interface SensitiveFieldProps extends FieldLocation {
   ciphertext: string | null;
   /** Omit for a read-only field. Called with new ciphertext on every keystroke. */
   onChange?: (ciphertext: string | null) => void;
-}
-
-/** Returns `null` for ciphertext that `recordKey` does not decrypt, such as an earlier version's. */
-function tryDecryptField(
-  ciphertext: string,
-  recordKey: RecordKey,
-  location: FieldLocation
-): string | null {
-  try {
-    return decryptField(ciphertext, recordKey, location);
-  } catch {
-    return null;
-  }
 }
 
 export function SensitiveField({

@@ -1,4 +1,5 @@
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
+import { normalizeSearchText } from '@kinrelay/shared/records/searchRecord';
 import { canWriteReminder } from '@kinrelay/shared/reminders/reminderPermissions';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
@@ -21,10 +22,11 @@ interface LinkFieldProps {
 export function LinkField({ record, value, error, onChange }: LinkFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
+  const query = normalizeSearchText(searchText.trim());
   const options = listLinkOptions(record).filter(
     (option) =>
-      canWriteReminder(record.permissions, option) && option.title.toLowerCase().includes(query)
+      canWriteReminder(record.permissions, option) &&
+      normalizeSearchText(option.title).includes(query)
   );
 
   function handleSelect({ scope, linkedId }: ReminderLink): void {

@@ -62,6 +62,15 @@ describe('adding', () => {
     });
   });
 
+  it('finds a link whose name has a straight apostrophe from a curly one', async () => {
+    await openEditor(undefined, { lists: { medications: buildList({ name: "St John's wort" }) } });
+    pressButton(/^Linked to/);
+
+    typeText('Search', 'john’s');
+
+    expect(screen.getByText("St John's wort")).toBeOnTheScreen();
+  });
+
   it('returns to the list after saving', async () => {
     const { navigation } = await openEditor();
     fillRequiredFields();

@@ -3,6 +3,7 @@ import { getMemberName } from '@kinrelay/shared/members/memberStatus';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -52,7 +53,7 @@ function AssignmentRow({ record, plan, member }: StaffPlanProps & { member: Memb
         member.state === 'invited' ? 'Can read it after accepting your invitation' : undefined
       }
       leading={<Avatar name={name} size={40} />}
-      trailing={!isNarrowLayout && button}
+      trailing={!isNarrowLayout && <View>{button}</View>}
     >
       {isAssigned && <StatusPill label="Has this plan" tone="success" icon="check" />}
       <ErrorNotice error={error} />

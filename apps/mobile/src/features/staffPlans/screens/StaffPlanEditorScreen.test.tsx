@@ -100,14 +100,14 @@ it('replaces a newer version only after a warning', async () => {
   expect(body).toMatchObject({ baseVersion: 4, fields: { title: 'Sundays' } });
 });
 
-it('restores the saved plan when the draft is discarded', () => {
+it('restores the saved plan when the draft is discarded', async () => {
   renderEditor();
   fireEvent.changeText(screen.getByLabelText('Plan name'), 'Sundays');
   pressButton('Discard draft');
 
   pressButton('Discard');
 
-  expect(screen.getByDisplayValue('Friday evening respite')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Friday evening respite')).toBeOnTheScreen();
 });
 
 it('deletes the plan after confirmation', async () => {
