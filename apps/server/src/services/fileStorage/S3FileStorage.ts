@@ -38,6 +38,10 @@ export class S3FileStorage implements FileStorage {
       requestHandler: {
         connectionTimeout: CONNECTION_TIMEOUT_MS,
         socketTimeout: SOCKET_IDLE_TIMEOUT_MS,
+        // A keep-alive socket is sometimes not freed after a PUT. It then occupies the pool, and
+        // delays a shutdown, until `socketTimeout`.
+        httpAgent: { keepAlive: false },
+        httpsAgent: { keepAlive: false },
       },
     });
   }
