@@ -3,7 +3,7 @@ import {
   buildRecordSnapshot,
 } from '@kinrelay/shared/test/buildRecordSnapshot';
 import { buildDocument } from '@kinrelay/shared/test/documentBuilders';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reloadStoreFromDisk } from '../../../../test/formActions';
 import { listQueuedEdits, setCachedRecords } from '../../../../test/recordFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -73,7 +73,9 @@ it('queues a deletion after confirmation', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
-  expect(listQueuedEdits()).toEqual([{ type: 'deleteDocument', documentId: DOCUMENT.id }]);
+  await waitFor(() =>
+    expect(listQueuedEdits()).toEqual([{ type: 'deleteDocument', documentId: DOCUMENT.id }])
+  );
 });
 
 it('marks the document to be kept on the phone', () => {
