@@ -12,6 +12,11 @@ import type { FileStorage } from './FileStorage';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+/**
+ * A keep-alive socket is sometimes not freed after a PUT, and then delays a shutdown until it times
+ * out. Node sends `Connection: close` only when `maxSockets` is unlimited.
+ */
+const AGENT_OPTIONS = { keepAlive: false, maxSockets: Infinity };
 
 interface S3Options {
   endpoint: string;
@@ -38,10 +43,8 @@ export class S3FileStorage implements FileStorage {
       requestHandler: {
         connectionTimeout: CONNECTION_TIMEOUT_MS,
         socketTimeout: SOCKET_IDLE_TIMEOUT_MS,
-        // A keep-alive socket is sometimes not freed after a PUT. It then occupies the pool, and
-        // delays a shutdown, until `socketTimeout`.
-        httpAgent: { keepAlive: false },
-        httpsAgent: { keepAlive: false },
+        httpAgent: AGENT_OPTIONS,
+        httpsAgent: AGENT_OPTIONS,
       },
     });
   }
