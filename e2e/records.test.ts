@@ -1,3 +1,4 @@
+import { getCalendarDate } from '@kinrelay/shared/common/dates';
 import { buildDemoRecord } from '@kinrelay/shared/dev/demoRecord';
 import { expect } from '@playwright/test';
 import {
@@ -16,7 +17,7 @@ import { test } from './support/test';
 
 async function createReadyRecord(server) {
   const { owner, recordId } = await createOwnerFixture(server);
-  const { forms, lists } = buildDemoRecord('2027-03-01');
+  const { forms, lists } = buildDemoRecord(getCalendarDate(server.clock.now(), 'America/Chicago'));
   await updateFormFixture(owner, recordId, 'identity', forms.identity);
   await updateFormFixture(owner, recordId, 'safety', forms.safety);
   for (const [scope, items] of Object.entries(lists)) {

@@ -19,15 +19,15 @@ test.describe.configure({ mode: 'serial' });
 
 test.beforeAll(async ({ server, openPhone }) => {
   test.setTimeout(VISIT_TIMEOUT_MS);
-  const { record, users } = await seedUsers(server);
+  const seed = await seedUsers(server);
 
-  for (const [userName, views] of Object.entries(listViewsByUser(server, { record, users }))) {
-    const phone = await openPhone(users[userName]);
+  for (const [userName, views] of Object.entries(listViewsByUser(server, seed))) {
+    const phone = await openPhone(seed.users[userName]);
     await phone.emulateMedia({ reducedMotion: 'reduce' });
     await phone.evaluate(axe.source);
     unvisitedRouteNames ??= new Set(await phone.evaluate(() => window.appDriver.routeNames));
 
-    await visitViews(phone, record.id, views, async ({ route, heading }) => {
+    await visitViews(phone, seed.record.id, views, async ({ route, heading }) => {
       async function runCheck(checkName, listDefects) {
         for (const defect of await phone.evaluate(listDefects)) {
           defects[checkName].push(`${userName}, ${heading}: ${defect}`);

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { seedDemoFamily } from '../../apps/server/dev/demo/seedDemoFamily';
-import { setSubscriptionFixture } from '../../apps/server/test/fixtures';
+import { createRecordFixture, setSubscriptionFixture } from '../../apps/server/test/fixtures';
 import { addSuccessorFixture } from '../../apps/server/test/handoffFixtures';
+import { addReminderFixture } from '../../apps/server/test/reminderFixtures';
 import { createAccount } from '../support/accounts';
 
 /**
  * Seeds the demo family, and adds a waiting drill, a shift note, an invitation, an open emergency
- * request and a release. Returns the users by role, and the record as its owner sees it.
+ * request, a release, an empty record and a reminder.
  */
 export async function seedUsers(server) {
   const { recordId, ...family } = await seedDemoFamily(server.app, server.dependencies);
@@ -56,6 +57,8 @@ export async function seedUsers(server) {
     .not.toContain('pending');
   return {
     record: await fetchRecord(),
+    emptyRecordId: await createRecordFixture(owner, 'Elena Alvarez'),
+    reminderId: await addReminderFixture(owner, recordId),
     users: {
       ...family,
       owner,

@@ -19,13 +19,14 @@ const SAMPLE_SCOPES = [
  * the view above it with its dialog closed. It then runs `act`, presses the buttons in `press`, and
  * is ready when `heading` shows.
  */
-export function listViewsByUser(server, { record, users }) {
+export function listViewsByUser(server, { record, users, emptyRecordId, reminderId }) {
   const medication = record.lists.medications.items[0];
   const successor = {
     memberId: record.members.find(({ email }) => email === users.successor.email).id,
   };
   const plan = { planId: record.staffPlans[0].id };
   const card = { documentId: record.documents.find(({ title }) => title === 'Medicaid card').id };
+  const emptyRecord = { recordId: emptyRecordId };
   const medicationParams = { scope: 'medications', itemId: medication.id };
   const fillField = (name, text) => (phone) => phone.getByRole('textbox', { name }).fill(text);
   const submitEmail = (name, email) => async (phone) => {
@@ -110,6 +111,8 @@ export function listViewsByUser(server, { record, users }) {
       { heading: 'Inbox', route: 'Inbox' },
       { heading: 'emergency access', press: [/^Tomas Alvarez.*emergency access/] },
       { heading: 'Readiness checklist', route: 'RecordOverview' },
+      { heading: 'Readiness checklist', route: 'RecordOverview', params: emptyRecord },
+      { heading: 'Step 6 of 6', press: ['Continue setup', ...Array(5).fill('Continue')] },
       { heading: 'Medications', route: 'RecordSearch', act: fillField('Search', 'seizure') },
       { heading: 'Step 1 of 6', route: 'IntakeWizard', press: Array(5).fill('Back') },
       { heading: 'Remove this photo?', press: ['Remove photo'] },
@@ -142,7 +145,14 @@ export function listViewsByUser(server, { record, users }) {
       { heading: 'Add more', act: (phone) => chooseFiles(phone, /^Files/, { 'IEP.txt': 'Goals' }) },
 
       { heading: 'Reminders', route: 'Reminders' },
+      { heading: 'Who is it for?', press: ['Add reminder'] },
       { heading: 'Reminders', route: 'RecordReminders' },
+      {
+        heading: 'Delete this reminder?',
+        route: 'ReminderEditor',
+        params: { reminderId },
+        press: ['Delete reminder'],
+      },
 
       { heading: 'Circle', route: 'Circle' },
       { heading: 'Invite someone', route: 'InviteMember' },

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { RecordPhoto } from '@/features/documents/components/RecordPhoto';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { PhraseText } from './PhraseText';
 
 interface DocumentHeaderCardProps {
@@ -15,11 +16,14 @@ interface DocumentHeaderCardProps {
 }
 
 export function DocumentHeaderCard({ record, document }: DocumentHeaderCardProps): ReactNode {
+  const isNarrowLayout = useIsNarrowLayout();
+  const photo = <RecordPhoto record={record} size={64} />;
   return (
     <Card>
       <Row>
-        <RecordPhoto record={record} size={64} />
+        {!isNarrowLayout && photo}
         <Stack gap="xxs" isFlexible>
+          {isNarrowLayout && photo}
           <AppText variant="pageTitle" isHeading>
             {document.personName}
           </AppText>

@@ -1,6 +1,6 @@
 import { findOwnMember, isConfirmationDue } from '@kinrelay/shared/members/memberStatus';
 import type { ReactNode } from 'react';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { useRecords } from '@/store/recordSelectors';
 import { useInvitations } from '../hooks/useInvitations';
 import { InvitationCard } from './InvitationCard';
@@ -9,7 +9,7 @@ import { SuccessorConfirmationCard } from './SuccessorConfirmationCard';
 /** Invitations and confirmations that wait for this user, on Home. */
 export function InvitationCards(): ReactNode {
   const { data: invitations, refetch } = useInvitations();
-  const now = getServices().clock.now();
+  const now = useCurrentTime();
   const unconfirmedRecords = useRecords().filter((record) => {
     const member = findOwnMember(record);
     return member && !record.permissions.isReleased && isConfirmationDue(member, now);

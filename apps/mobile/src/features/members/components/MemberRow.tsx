@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { useMemberDraft } from '../hooks/useMemberDraft';
 import { isMemberReleased, listMemberPills } from '../listMemberPills';
 
@@ -30,7 +30,7 @@ export function MemberRow({
 }: MemberRowProps): ReactNode {
   const { hasUnsavedChanges } = useMemberDraft({ record, member });
   const name = getMemberName(member);
-  const pills = listMemberPills(record, member, getServices().clock.now());
+  const pills = listMemberPills(record, member, useCurrentTime());
   if (hasUnsavedChanges) {
     pills.push({ label: 'Changes not saved', tone: 'warning' });
   }

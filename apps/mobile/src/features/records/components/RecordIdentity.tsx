@@ -7,13 +7,13 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { RecordPhoto } from '@/features/documents/components/RecordPhoto';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { getRecordStatus } from '../getRecordStatus';
 
-function formatDetails({ forms, timeZone }: RecordSnapshot): string {
+function formatDetails({ forms, timeZone }: RecordSnapshot, now: Date): string {
   const { preferredName, dob } = forms.identity?.fields ?? {};
-  const today = getCalendarDate(getServices().clock.now(), timeZone);
+  const today = getCalendarDate(now, timeZone);
   const ageYears = dob ? moment.utc(today).diff(moment.utc(dob), 'years') : 0;
   return [preferredName && `Goes by ${preferredName}`, ageYears > 0 && `Age ${ageYears}`]
     .filter(Boolean)
@@ -29,7 +29,7 @@ interface RecordIdentityProps {
 export function RecordIdentity({ record, trailing }: RecordIdentityProps): ReactNode {
   const isNarrowLayout = useIsNarrowLayout();
   const photo = <RecordPhoto record={record} size={64} />;
-  const details = formatDetails(record);
+  const details = formatDetails(record, useCurrentTime());
   return (
     <Row>
       {!isNarrowLayout && photo}

@@ -13,7 +13,7 @@ import { useInvitations } from '@/features/members/hooks/useInvitations';
 import { InboxBellButton } from '@/features/notifications/components/InboxBellButton';
 import { NotificationPermissionBanner } from '@/features/notifications/components/NotificationPermissionBanner';
 import { ApiError } from '@/services/api/ApiError';
-import { getServices } from '@/services/Services';
+import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { useRecords } from '@/store/recordSelectors';
 import { syncRecords } from '@/store/syncRecords';
 import { useRecordCacheStore } from '@/store/useRecordCacheStore';
@@ -45,7 +45,7 @@ export function HomeScreen(): ReactNode {
     mutationFn: assertCanCreateRecord,
     onSuccess: () => setIsNaming(true),
   });
-  const salutation = getSalutation(getServices().clock.now().getHours());
+  const salutation = getSalutation(useCurrentTime().getHours());
   const hasRecords = records.length > 0;
   const isHeroShown = !hasRecords && !invitations?.length;
 

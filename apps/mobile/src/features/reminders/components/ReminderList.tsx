@@ -1,6 +1,6 @@
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { canCreateReminders } from '@kinrelay/shared/reminders/reminderPermissions';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Notice } from '@/components/ui/Notice';
@@ -33,7 +33,7 @@ export function ReminderList({
   ...headerProps
 }: ReminderListProps): ReactNode {
   const now = useCurrentTime();
-  const groups = useMemo(() => groupReminders(records, now), [records, now]);
+  const groups = groupReminders(records, now);
   const completion = useReminderCompletion();
   const { confirmation } = completion;
   const editableRecords = records.filter((record) => canCreateReminders(record.permissions));
