@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Queryable } from './database';
 
 /** Builds a statement once per database object. Building costs more than running a short query. */
@@ -25,4 +26,9 @@ export function defineKeyedQuery<Variant, Query>(
     queryByKey.set(key, query);
     return query;
   };
+}
+
+/** For a generated name, which PostgreSQL would truncate to 63 bytes. */
+export function hashStatementName(statementName: string): string {
+  return hash('sha256', statementName, 'base64url');
 }

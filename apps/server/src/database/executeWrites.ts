@@ -1,8 +1,7 @@
-import { hash } from 'node:crypto';
 import { getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from './database';
-import { defineKeyedQuery } from './definePreparedQuery';
+import { defineKeyedQuery, hashStatementName } from './definePreparedQuery';
 
 /** An INSERT, UPDATE or DELETE that has not run yet. */
 export interface Write {
@@ -40,13 +39,11 @@ const getCombinedStatement = defineKeyedQuery(getStatementKey, (database, writes
     const statement = buildStatement(database, (key) => sql`${sql.placeholder(key + index)}`);
     return database.$with(`write_${index}`, {}).as(statement.getSQL());
   });
-  // Hashed, because PostgreSQL truncates a statement's name to 63 bytes.
-  const statementName = hash('sha256', getStatementKey(writes), 'base64url');
   return database
     .with(...subqueries)
     .select({})
     .from(sql`(SELECT) AS no_columns`)
-    .prepare(statementName);
+    .prepare(hashStatementName(getStatementKey(writes)));
 });
 
 /** Runs `writes` as one prepared statement, in no defined order. None sees the changes of another. */

@@ -63,12 +63,12 @@ export async function getRecordSnapshot(
   const visibleContent = filterRecordContent(permissions, content);
 
   return {
+    // Read before the content, so a concurrent edit can only make the snapshot newer than it.
+    revision,
     ...header,
     ...visibleContent,
     photoDocId: visibleContent.forms.identity ? header.photoDocId : null,
     badge: getReadiness({ ...content, photoDocId: header.photoDocId, members }).badge,
-    // Read before the content, so a concurrent edit can only make the snapshot newer than it.
-    revision,
     updatedAt: getLatestUpdate(visibleContent, header.createdAt),
     permissions,
     members:

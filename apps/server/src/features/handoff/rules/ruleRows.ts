@@ -2,7 +2,11 @@ import { getNextEvaluationAt, type RuleInputs } from '@kinrelay/shared/handoff/e
 import type { HandoffTrigger } from '@kinrelay/shared/handoff/handoffSchemas';
 import { NO_WINDOW } from '@kinrelay/shared/handoff/responseWindow';
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../../database/definePreparedQuery';
+import {
+  defineKeyedQuery,
+  definePreparedQuery,
+  hashStatementName,
+} from '../../../database/definePreparedQuery';
 import { getOnlyRow } from '../../../database/getOnlyRow';
 import type { TransactionContext } from '../../../database/runInTransaction';
 import type { Successor } from '../getSuccessor';
@@ -19,6 +23,20 @@ const getRulesQuery = definePreparedQuery((database) =>
       )
     )
     .prepare('select_member_rules')
+);
+
+const getRuleUpdate = defineKeyedQuery(String, (database, columnKeys: string[]) =>
+  database
+    .update(handoffRules)
+    .set(Object.fromEntries(columnKeys.map((key) => [key, sql`${sql.placeholder(key)}`])))
+    .where(
+      and(
+        eq(handoffRules.id, sql.placeholder('ruleId')),
+        eq(handoffRules.state, sql.placeholder('previousState'))
+      )
+    )
+    .returning({ id: handoffRules.id })
+    .prepare(hashStatementName(`update_rule(${columnKeys})`))
 );
 
 /** Lists the successor's rules that are not cancelled. */
@@ -60,15 +78,13 @@ export async function updateRule(
   changes: Partial<RuleRow>
 ): Promise<void> {
   const nextRule = { ...rule, ...changes };
-  await database
-    .update(handoffRules)
-    .set({
-      ...changes,
-      ...(nextRule.state !== 'pending' && { ...NO_WINDOW, warningId: null }),
-      releasedAt: nextRule.state === 'released' ? (rule.releasedAt ?? now) : null,
-      nextEvaluationAt: getNextEvaluationAt(nextRule, getRuleInputs(successor, now)),
-    })
-    .where(and(eq(handoffRules.id, rule.id), eq(handoffRules.state, rule.state)))
-    .returning({ id: handoffRules.id })
+  const values = {
+    ...changes,
+    ...(nextRule.state !== 'pending' && { ...NO_WINDOW, warningId: null }),
+    releasedAt: nextRule.state === 'released' ? (rule.releasedAt ?? now) : null,
+    nextEvaluationAt: getNextEvaluationAt(nextRule, getRuleInputs(successor, now)),
+  };
+  await getRuleUpdate(database, Object.keys(values))
+    .execute({ ruleId: rule.id, previousState: rule.state, ...values })
     .then(getOnlyRow);
 }
