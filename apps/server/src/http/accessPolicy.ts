@@ -1,14 +1,21 @@
 import { idSchema } from '@kinrelay/shared/common/schemas';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import type { Queryable } from '../database/database';
+import { definePreparedQuery } from '../database/definePreparedQuery';
 import type { Dependencies } from '../dependencies';
 import {
   assertReverified,
-  authenticateSession,
+  hashBearerToken,
+  SESSION_COLUMNS,
+  verifySession,
   type Caller,
 } from '../features/auth/authenticateSession';
+import { sessions, users } from '../features/auth/tables';
+import { selectAccessRows, type AccessRows } from '../features/records/accessRows';
 import {
   assertPlanActive,
+  decideRecordAccess,
   resolveRecordAccess,
   type RecordAccess,
 } from '../features/records/resolveRecordAccess';
@@ -51,30 +58,42 @@ export function isRecordPolicy(policy: AccessPolicy): policy is RecordPolicy {
   return ['circle', 'owner', 'successor'].includes(policy.caller);
 }
 
-async function getRecordId(
-  database: Queryable,
+/** Reads the session together with its user's access to the record in the path, if there is one. */
+const getCallerQuery = definePreparedQuery((database) =>
+  database
+    .select({ ...SESSION_COLUMNS, accessRows: selectAccessRows(sessions.userId) })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_caller')
+);
+
+function getPathId({ params }: FastifyRequest, parameterName: 'id' | 'recordId'): string | null {
+  const value = (params as Record<string, string | undefined>)[parameterName];
+  return value && idSchema.safeParse(value).success ? value : null;
+}
+
+async function getRecordAccess(
+  dependencies: Dependencies,
   request: FastifyRequest,
-  { findRecordId }: RecordPolicy
-): Promise<string> {
-  const params = request.params as { recordId?: string; id?: string };
-  const pathId = idSchema.safeParse(findRecordId ? params.id : params.recordId).data;
-  const recordId = pathId && findRecordId ? await findRecordId(database, pathId) : pathId;
+  { findRecordId }: RecordPolicy,
+  pathAccessRows: AccessRows
+): Promise<RecordAccess> {
+  if (!findRecordId) {
+    return decideRecordAccess(pathAccessRows, request.caller, dependencies.clock.now());
+  }
+  const id = getPathId(request, 'id');
+  const recordId = id && (await findRecordId(dependencies.database, id));
   if (!recordId) {
     throw new NotFoundError(
       'record_not_found',
       'The path names no record in the circles of the caller'
     );
   }
-  return recordId;
+  return resolveRecordAccess(dependencies, request.caller, recordId);
 }
 
-async function enforceRecordPolicy(
-  dependencies: Dependencies,
-  request: FastifyRequest,
-  policy: RecordPolicy
-): Promise<void> {
-  const recordId = await getRecordId(dependencies.database, request, policy);
-  const access = await resolveRecordAccess(dependencies, request.caller, recordId);
+function enforceRecordPolicy(access: RecordAccess, policy: RecordPolicy): void {
   if (policy.caller !== 'circle' && policy.caller !== access.permissions.role) {
     throw new ForbiddenError(
       'access_denied',
@@ -84,7 +103,6 @@ async function enforceRecordPolicy(
   if (policy.requiresActivePlan) {
     assertPlanActive(access);
   }
-  request.recordAccess = access;
 }
 
 /** Enforces `config.access` before the body is read. A route that declares none fails at start-up. */
@@ -106,16 +124,19 @@ export function registerAccessPolicies(app: FastifyInstance, dependencies: Depen
     if (!policy || policy.caller === 'public') {
       return;
     }
-    request.caller = await authenticateSession(
-      dependencies,
-      request.headers.authorization,
-      request.ip
-    );
+    const [session] = await getCallerQuery(dependencies.database).execute({
+      tokenHash: hashBearerToken(request.headers.authorization),
+      recordId: getPathId(request, 'recordId'),
+      now: dependencies.clock.now(),
+    });
+    request.caller = await verifySession(dependencies, session, request.ip);
     if (policy.caller !== 'signedIn' && !request.caller.mfaEnrolled) {
       throw new ForbiddenError('mfa_enrolment_required', 'mfaEnrolled is false for the caller');
     }
     if (isRecordPolicy(policy)) {
-      await enforceRecordPolicy(dependencies, request, policy);
+      const accessRows = session?.accessRows ?? [];
+      request.recordAccess = await getRecordAccess(dependencies, request, policy, accessRows);
+      enforceRecordPolicy(request.recordAccess, policy);
     }
     if (policy.requiresReverification) {
       assertReverified(request.caller, dependencies.clock.now());

@@ -54,7 +54,7 @@ function deriveReminder(
   }
   const title = `${subject}: ${label}`;
   const repeat = getDefaultRepeat(path.fieldKey, reminder.type);
-  return [{ path, fields: { ...reminder, title, dueOn, dueTime: null, repeat, repeatDays: null } }];
+  return [{ path, fields: { title, dueOn, dueTime: null, repeat, repeatDays: null, ...reminder } }];
 }
 
 /** A group row is named by its first field. */
@@ -86,7 +86,7 @@ function deriveReminders(
       );
     }
     return declaration.type === 'date'
-      ? deriveReminder(declaration, { ...rowPath, fieldKey: key }, String(value), subject)
+      ? deriveReminder(declaration, { fieldKey: key, ...rowPath }, String(value), subject)
       : [];
   });
 }

@@ -38,7 +38,7 @@ export async function updateItem(
   }
   assertItemValid(edit.scope, fields, context.now);
 
-  await saveItem(context, access, 'updated', { ...key, storedItem, fields });
+  await saveItem(context, access, 'updated', { storedItem, fields, ...key });
   if (isListItem && isCurrentItem(fields) && !isCurrentItem(currentFields)) {
     await updateNoneKnownScopes(context, recordId, { scope: edit.scope, isNoneKnown: false });
   }
