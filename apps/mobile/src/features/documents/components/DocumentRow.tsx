@@ -9,9 +9,8 @@ import { formatFileSize } from '@kinrelay/shared/documents/fileSizes';
 import type { RecordSnapshot } from '@kinrelay/shared/records/recordSchemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { ListRow } from '@/components/ui/ListRow';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
+import { SyncedItemRow } from '@/features/sync/components/SyncedItemRow';
 import { useCurrentTime } from '@/features/reminders/hooks/useCurrentTime';
 import { getFileKind } from '../getFileKind';
 import { useCachedDocumentsStore } from '../store/documentCache';
@@ -59,7 +58,9 @@ export function DocumentRow({ record, document }: DocumentRowProps): ReactNode {
   }
 
   return (
-    <ListRow
+    <SyncedItemRow
+      recordId={record.id}
+      itemKey={document.id}
       title={document.title}
       description={facts.join(' · ')}
       accessibilityLabel={[document.title, ...facts, pill?.label].filter(Boolean).join(', ')}
@@ -67,7 +68,6 @@ export function DocumentRow({ record, document }: DocumentRowProps): ReactNode {
       onPress={isClean ? handleOpen : undefined}
     >
       {pill && <StatusPill {...pill} />}
-      <SyncStatusPill recordId={record.id} itemKey={document.id} />
-    </ListRow>
+    </SyncedItemRow>
   );
 }

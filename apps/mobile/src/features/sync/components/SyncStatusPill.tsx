@@ -14,7 +14,7 @@ const PILLS = {
   pending: { label: 'Pending sync', tone: 'warning', icon: 'cloud-upload-outline' },
 } as const;
 
-interface SyncStatusPillProps {
+export interface SyncStatusPillProps {
   recordId: string;
   itemKey: string;
 }
@@ -35,6 +35,11 @@ function getSyncState(
     return 'refused';
   }
   return itemEntries.some(isPending) ? 'pending' : null;
+}
+
+export function useSyncLabel(item: SyncStatusPillProps): string | null {
+  const syncState = useEditQueueStore(({ entries }) => getSyncState(entries, item));
+  return syncState && PILLS[syncState].label;
 }
 
 /** `itemKey` is the id of a list item, reminder or document, or a scope. Renders nothing when synced. */

@@ -11,11 +11,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { RowCard } from '@/components/ui/RowCard';
 import { Stack } from '@/components/ui/Stack';
-import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
+import { SyncedItemRow } from '@/features/sync/components/SyncedItemRow';
 import { enqueueEdit } from '@/store/enqueueEdit';
 import { useItemNavigation } from '../../hooks/useItemNavigation';
 import { useUnfinishedDrafts } from '../../hooks/useUnfinishedDrafts';
@@ -75,14 +74,14 @@ export function ListEditor({ record, scope, isCompact }: ListEditorProps): React
       {isCompact && items.length > 0 && (
         <RowCard>
           {items.map(({ id, fields }) => (
-            <ListRow
+            <SyncedItemRow
+              recordId={recordId}
+              itemKey={id}
               key={id}
               title={getItemTitle(scope, fields)}
               description={getItemSummary(scope, fields)}
               onPress={() => openItem(id)}
-            >
-              <SyncStatusPill recordId={recordId} itemKey={id} />
-            </ListRow>
+            />
           ))}
         </RowCard>
       )}

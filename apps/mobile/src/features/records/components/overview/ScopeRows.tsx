@@ -18,10 +18,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { SyncStatusPill } from '@/features/sync/components/SyncStatusPill';
+import { SyncedItemRow } from '@/features/sync/components/SyncedItemRow';
 import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { useUnfinishedDrafts } from '../../hooks/useUnfinishedDrafts';
 import { SCOPE_ICONS } from '../../scopeIcons';
@@ -74,7 +73,9 @@ export function ScopeRows({ record, title, scopes }: ScopeRowsProps): ReactNode 
           const summary = isListScope(scope) ? summarizeList(record, scope) : '';
           const hasDraft = draftTargets.some((target) => target.scope === scope);
           return (
-            <ListRow
+            <SyncedItemRow
+              recordId={record.id}
+              itemKey={scope}
               key={scope}
               icon={SCOPE_ICONS[scope]}
               title={SCOPE_LABELS[scope]}
@@ -93,8 +94,7 @@ export function ScopeRows({ record, title, scopes }: ScopeRowsProps): ReactNode 
               {hasDraft && (
                 <StatusPill label={UNFINISHED_DRAFT_TEXT} tone="warning" icon="pencil-outline" />
               )}
-              <SyncStatusPill recordId={record.id} itemKey={scope} />
-            </ListRow>
+            </SyncedItemRow>
           );
         })}
       </RowCard>
