@@ -92,6 +92,13 @@ describe('text', () => {
     expect(extractedText.normalize('NFKC')).toContain(text.normalize('NFKC'));
   });
 
+  it.each(['খিঁচুনি ওষুধ স্বাস্থ্য', 'દવા સ્વાસ્થ્ય', 'வலிப்பு மருந்து', 'መድሃኒት'])(
+    'has a font for %s',
+    async (text) => {
+      expect(await extractPdfText(await renderDiagnosis(text))).not.toContain('[U+');
+    }
+  );
+
   it('prints the code point of a character that no font has', async () => {
     expect(await extractPdfText(await renderDiagnosis('a 𒀀 b'))).toContain('a [U+12000] b');
   });
