@@ -136,6 +136,11 @@ export function listViewsByUser(server, { record, users, emptyRecordId, reminder
       { heading: 'Emergency sheet', route: 'EmergencySheet' },
       { heading: 'Letter of intent', route: 'LetterOfIntent' },
 
+      {
+        heading: 'Delete Daniel Alvarez’s record?',
+        route: 'RecordOverview',
+        press: ['Delete record'],
+      },
       { heading: 'Vault', route: 'Vault' },
       { heading: 'Medicaid card', route: 'DocumentPreview', params: card },
       { heading: 'Document details', route: 'DocumentDetails', params: card },

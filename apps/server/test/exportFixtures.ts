@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { getCalendarDate } from '@kinrelay/shared/common/dates';
-import { buildDemoRecord } from '@kinrelay/shared/dev/demoRecord';
 import { DEMO_STAFF_PLAN } from '@kinrelay/shared/dev/demoStaffPlan';
 import { extractText } from 'unpdf';
 import { createMemberFixture, createOwnerFixture } from './fixtures';
-import { addItemFixture, updateFormFixture } from './recordFixtures';
+import { addItemFixture } from './recordFixtures';
 
 /** Returns the text of each page, with every run of white space as one space. */
 export async function extractPdfPages(content) {
@@ -27,21 +25,6 @@ export async function createMedicationRecordFixture(server) {
     schedule: '8 AM and 8 PM',
   });
   return { owner, recordId, medicationId };
-}
-
-/** Creates an owner whose record holds the demo family's content. */
-export async function createDemoRecordFixture(server) {
-  const { owner, recordId } = await createOwnerFixture(server);
-  const { forms, lists } = buildDemoRecord(getCalendarDate(server.clock.now(), 'America/Chicago'));
-  for (const [scope, fields] of Object.entries(forms)) {
-    await updateFormFixture(owner, recordId, scope, fields);
-  }
-  for (const [scope, items] of Object.entries(lists)) {
-    for (const fields of items) {
-      await addItemFixture(owner, recordId, scope, fields);
-    }
-  }
-  return { owner, recordId };
 }
 
 /** Returns the API path of a new plan. */

@@ -6,4 +6,4 @@ interface Route<Params> {
   path: string;
 }
 
-export type RouteTable<ParamList> = { [Name in keyof ParamList]?: Route<ParamList[Name]> };
+export type RouteTable<ParamList> = { [Name in keyof ParamList]: Route<ParamList[Name]> };

@@ -77,6 +77,8 @@ export const EDIT_EXPECTATIONS = {
 export const ACCESS_EXPECTATIONS = {
   ...EDIT_EXPECTATIONS,
   [`GET ${RECORD}`]: CIRCLE,
+  // Only a record with no members can be deleted.
+  [`DELETE ${RECORD}`]: allowOnly(['owner'], mapCallers(MEMBERS, 'record_not_found')),
   [`GET ${RECORD}/history`]: SCOPE_READERS,
   'GET /documents/:id/file': SCOPE_READERS,
   'GET /documents/:id/preview': SCOPE_READERS,

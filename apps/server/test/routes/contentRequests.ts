@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { FORM_SCOPES } from '@kinrelay/shared/records/scopes';
 import { buildReminderFields } from '@kinrelay/shared/test/reminderBuilders';
+import { eq } from 'drizzle-orm';
 import { scanPendingDocuments } from '../../src/features/documents/scanPendingDocuments';
+import { members } from '../../src/features/members/tables';
 import { createTestImage, PDF_CONTENT, uploadDocumentFixture } from '../documentFixtures';
 import { addItemFixture } from '../recordFixtures';
 import { addReminderFixture } from '../reminderFixtures';
@@ -75,6 +77,9 @@ export const CONTENT_REQUESTS = {
   ...Object.assign({}, ...FORM_SCOPES.map(buildFormRequests)),
   ...Object.assign({}, ...Object.entries(ITEM_FIELDS).map(buildListRequests)),
   'GET /records/:recordId': () => ({}),
+  'DELETE /records/:recordId': async ({ server, recordId }) => {
+    await server.database.delete(members).where(eq(members.recordId, recordId));
+  },
   'GET /records/:recordId/history': async (circle) => ({
     query: { scope: circle.scope, cursor: 1_000_000, ...(await addItem(circle)) },
   }),

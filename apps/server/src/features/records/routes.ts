@@ -21,6 +21,7 @@ import type { Dependencies } from '../../dependencies';
 import type { Router } from '../../http/Router';
 import { applyItemEdit } from './applyItemEdit';
 import { createRecord } from './createRecord';
+import { deleteRecord } from './deleteRecord';
 import { listRecords } from './listRecords';
 import { readRecord } from './readRecord';
 
@@ -129,6 +130,15 @@ export function registerRecordRoutes(router: Router, dependencies: Dependencies)
       response: { 200: recordListSchema },
     },
     handler: ({ caller }) => listRecords(dependencies, caller),
+  });
+
+  router.delete('/records/:recordId', {
+    config: { access: { caller: 'owner', requiresReverification: true } },
+    schema: { summary: 'Delete a record whose circle is empty', params: recordParamsSchema },
+    handler: async ({ recordAccess }, reply) => {
+      await deleteRecord(dependencies, recordAccess);
+      return reply.status(204).send();
+    },
   });
 
   router.get('/records/:recordId', {

@@ -14,6 +14,7 @@ import { RecordKeyNotice } from '@/features/keys/components/RecordKeyNotice';
 import { OwnStaffPlanLink } from '@/features/staffPlans/components/OwnStaffPlanLink';
 import { LastSyncedText } from '@/features/sync/components/LastSyncedText';
 import { EmergencySheetButton } from '../components/EmergencySheetButton';
+import { DeleteRecordButton } from '../components/overview/DeleteRecordButton';
 import { FeatureTiles } from '../components/overview/FeatureTiles';
 import { ReadinessCard } from '../components/overview/ReadinessCard';
 import { ScopeRows } from '../components/overview/ScopeRows';
@@ -74,6 +75,7 @@ function RecordOverview({ record }: RecordOverviewProps): ReactNode {
         </AppText>
       )}
       <LastSyncedText recordId={recordId} />
+      {isOwner && <DeleteRecordButton record={record} />}
     </Screen>
   );
 }

@@ -4,3 +4,7 @@ import { apiClient } from '../apiClient';
 export async function createRecord(request: CreateRecordRequest): Promise<void> {
   await apiClient.post('/records', request);
 }
+
+export async function deleteRecord(recordId: string): Promise<void> {
+  await apiClient.delete(`/records/${recordId}`);
+}
