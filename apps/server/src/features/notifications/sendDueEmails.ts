@@ -4,12 +4,12 @@ import type { Queryable } from '../../database/database';
 import { definePreparedQuery } from '../../database/definePreparedQuery';
 import { runInTransaction } from '../../database/runInTransaction';
 import type { Dependencies } from '../../dependencies';
-import type { MailOutcome } from '../../services/mail/Mailer';
+import { MAX_CONCURRENT_MAIL_COUNT, type MailOutcome } from '../../services/mail/Mailer';
 import { composeEmail } from './composeEmail';
 import { notifications, pendingEmails, type PendingEmail } from './tables';
 
 /** Each sender holds a database connection while it waits for the mail server. */
-const SENDER_COUNT = 5;
+const SENDER_COUNT = MAX_CONCURRENT_MAIL_COUNT;
 const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 /** A shutdown waits for the running pass, so a backlog is spread over several passes. */

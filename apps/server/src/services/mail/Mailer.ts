@@ -1,3 +1,5 @@
+export const MAX_CONCURRENT_MAIL_COUNT = 8;
+
 export interface MailMessage {
   to: string;
   subject: string;

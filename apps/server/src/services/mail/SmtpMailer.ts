@@ -1,6 +1,11 @@
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
-import type { Mailer, MailMessage, MailOutcome } from './Mailer';
+import {
+  MAX_CONCURRENT_MAIL_COUNT,
+  type Mailer,
+  type MailMessage,
+  type MailOutcome,
+} from './Mailer';
 import { renderMailHtml, renderMailText } from './renderMail';
 
 const SMTP_TIMEOUT_MS = 15_000;
@@ -21,6 +26,7 @@ export class SmtpMailer implements Mailer {
     this.transport = createTransport({
       url: smtpUrl,
       pool: true,
+      maxConnections: MAX_CONCURRENT_MAIL_COUNT,
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,
       socketTimeout: SMTP_TIMEOUT_MS,
