@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const SERVER_TEST_OPTIONS = {
@@ -8,6 +9,8 @@ const SERVER_TEST_OPTIONS = {
 
 export default defineConfig({
   test: {
+    // Each worker can open 17 of PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {
@@ -20,6 +23,8 @@ export default defineConfig({
         test: {
           ...SERVER_TEST_OPTIONS,
           name: 'server',
+          // Each file builds its own server and database, so a worker loads the modules once.
+          isolate: false,
           include: ['apps/server/src/**/*.test.ts'],
           exclude: ['**/*.service.test.ts'],
         },

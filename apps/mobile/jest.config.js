@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -19,5 +21,6 @@ module.exports = {
   transform: {
     '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
 };

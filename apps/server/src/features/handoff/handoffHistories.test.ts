@@ -10,7 +10,7 @@ import {
 import { findViolation } from '@kinrelay/shared/test/handoffHistories/oracle';
 import { eq, inArray } from 'drizzle-orm';
 import fc from 'fast-check';
-import { expect, it, vi } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 import { createTestServer } from '../../../test/createTestServer';
 import { createHandoffFixture, getFutureTimestamp } from '../../../test/handoffFixtures';
 import { createLogger } from '../../services/logging/createLogger';
@@ -29,6 +29,7 @@ const failingAddresses = new Set();
 
 // The API's heartbeat timer would otherwise end a simulated outage.
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+afterAll(() => vi.useRealTimers());
 const server = await createTestServer({
   logger: createLogger('error'),
   mailer: {

@@ -58,7 +58,13 @@ describe('record cards', () => {
       'Waiting for sofia@example.org',
       {
         members: [
-          { role: 'successor', state: 'invited', email: 'sofia@example.org', displayName: null },
+          {
+            id: 'member-1',
+            role: 'successor',
+            state: 'invited',
+            email: 'sofia@example.org',
+            displayName: null,
+          },
         ],
       },
     ],

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinrelay/shared/common/dates';
 import { eq } from 'drizzle-orm';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { createTestServer } from '../../../../test/createTestServer';
 import {
   createRecordFixture,
@@ -24,6 +24,7 @@ import { heartbeats } from '../tables';
 
 // The API's heartbeat timer would otherwise end a simulated outage.
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+afterAll(() => vi.useRealTimers());
 const server = await createTestServer({ logger: createLogger('error') });
 
 // The rules of earlier tests would otherwise keep sending e-mail as the clock advances.
