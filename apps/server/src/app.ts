@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -8,6 +7,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Dependencies } from './dependencies';
 import { registerAuditRoutes } from './features/audit/routes';
 import { registerAuthRoutes } from './features/auth/routes';
@@ -74,15 +74,17 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
   app.setNotFoundHandler((request) => {
     throw new NotFoundError('not_found', `No ${request.method} route matches the path`);
   });
-  app.addHook('onRequest', async (_request, reply) => {
+  // Built once; the @fastify/helmet plugin would build it again for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   // Otherwise a connection that is busy at shutdown delays the exit by the keep-alive timeout.
   app.addHook('preClose', async () => {
     app.server.keepAliveTimeout = 1;
   });
 
-  await app.register(helmet);
   await app.register(rateLimit, { max: settings.maxRequestsPerMinute, timeWindow: '1 minute' });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(swagger, {

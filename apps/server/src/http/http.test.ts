@@ -27,6 +27,15 @@ it('is ready while PostgreSQL answers', async () => {
   expect((await client.get('/ready')).statusCode).toBe(200);
 });
 
+it('forbids caching and content sniffing', async () => {
+  const { headers } = await client.get('/health');
+
+  expect(headers).toMatchObject({
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 it('generates OpenAPI from the route schemas', async () => {
   const response = await client.get('/openapi.json');
 
