@@ -1,3 +1,4 @@
+import { DAY_MS } from '@kinrelay/shared/common/dates';
 import { recordHeartbeat } from '../src/features/handoff/heartbeats';
 import { createMemberFixture, createOwnerFixture, createSessionFixture } from './fixtures';
 
@@ -63,4 +64,16 @@ export async function simulateOutage(server, durationMs) {
 
 export function refuseMail(server, user, smtpCode) {
   server.mailbox.refusalCodes.set(user.email, smtpCode).set(user.secondEmail, smtpCode);
+}
+
+export async function createArmedRuleFixture(server) {
+  const fixture = await createHandoffFixture(server);
+  await fixture.armRule();
+  return fixture;
+}
+
+export async function createPendingRuleFixture(server) {
+  const fixture = await createArmedRuleFixture(server);
+  await runJobsAfter(server, 9 * DAY_MS);
+  return fixture;
 }

@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinrelay/shared/common/dates';
+import { DAY_MS, HOUR_MS } from '@kinrelay/shared/common/dates';
 import { eq } from 'drizzle-orm';
-import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 import { createTestServer } from '../../../../test/createTestServer';
 import {
   createRecordFixture,
@@ -10,37 +10,20 @@ import {
 import {
   addSuccessorFixture,
   CHECK_IN_RULE,
-  createHandoffFixture,
+  createArmedRuleFixture,
+  createPendingRuleFixture,
   getFutureTimestamp,
   refuseMail,
   runJobsAfter,
-  simulateOutage,
 } from '../../../../test/handoffFixtures';
 import { createLogger } from '../../../services/logging/createLogger';
 import { users } from '../../auth/tables';
 import { careRecords } from '../../records/tables';
-import { getAvailability, getHandoffJobHeartbeat, recordHeartbeat } from '../heartbeats';
-import { heartbeats } from '../tables';
 
-// The API's heartbeat timer would otherwise end a simulated outage.
-vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-afterAll(() => vi.useRealTimers());
 const server = await createTestServer({ logger: createLogger('error') });
 
 // The rules of earlier tests would otherwise keep sending e-mail as the clock advances.
 afterEach(() => server.database.delete(careRecords));
-
-async function createArmedFixture() {
-  const fixture = await createHandoffFixture(server);
-  await fixture.armRule();
-  return fixture;
-}
-
-async function createPendingFixture() {
-  const fixture = await createArmedFixture();
-  await runJobsAfter(server, 9 * DAY_MS);
-  return fixture;
-}
 
 async function getCheckIn(owner) {
   return (await owner.get('/check-in')).json().checkIn;
@@ -48,7 +31,7 @@ async function getCheckIn(owner) {
 
 describe('a missed check-in', () => {
   it('leaves the rule armed until the grace days have elapsed', async () => {
-    const { getRule } = await createArmedFixture();
+    const { getRule } = await createArmedRuleFixture(server);
 
     await runJobsAfter(server, 9 * DAY_MS - 1);
 
@@ -56,7 +39,7 @@ describe('a missed check-in', () => {
   });
 
   it('reminds the owner once a day', async () => {
-    const { owner } = await createArmedFixture();
+    const { owner } = await createArmedRuleFixture(server);
 
     await runJobsAfter(server, 7 * DAY_MS);
     await runJobsAfter(server, 23 * HOUR_MS);
@@ -68,7 +51,7 @@ describe('a missed check-in', () => {
   });
 
   it('only reaches pending in one job run, however late', async () => {
-    const { getRule, owner, successor } = await createArmedFixture();
+    const { getRule, owner, successor } = await createArmedRuleFixture(server);
 
     await runJobsAfter(server, 60 * DAY_MS);
 
@@ -78,7 +61,7 @@ describe('a missed check-in', () => {
   });
 
   it('does not release before 48 hours', async () => {
-    const { isReleased } = await createPendingFixture();
+    const { isReleased } = await createPendingRuleFixture(server);
 
     await runJobsAfter(server, 48 * HOUR_MS - 1);
 
@@ -86,7 +69,7 @@ describe('a missed check-in', () => {
   });
 
   it('releases at 48 hours and notifies both', async () => {
-    const { isReleased, owner, successor } = await createPendingFixture();
+    const { isReleased, owner, successor } = await createPendingRuleFixture(server);
 
     await runJobsAfter(server, 48 * HOUR_MS);
 
@@ -96,7 +79,7 @@ describe('a missed check-in', () => {
   });
 
   it('stops prompting after the release', async () => {
-    const { owner } = await createPendingFixture();
+    const { owner } = await createPendingRuleFixture(server);
 
     await runJobsAfter(server, 48 * HOUR_MS);
 
@@ -104,7 +87,7 @@ describe('a missed check-in', () => {
   });
 
   it("sends no reminder after the successor's account is deleted", async () => {
-    const { owner, successor } = await createArmedFixture();
+    const { owner, successor } = await createArmedRuleFixture(server);
     await server.database.delete(users).where(eq(users.id, successor.id));
 
     await runJobsAfter(server, 8 * DAY_MS);
@@ -113,7 +96,7 @@ describe('a missed check-in', () => {
   });
 
   it('changes nothing on GET or HEAD of any e-mailed link', async () => {
-    const { owner, successor, recordId, getRule } = await createPendingFixture();
+    const { owner, successor, recordId, getRule } = await createPendingRuleFixture(server);
     const messages = [owner, successor].flatMap(({ email }) => server.mailbox.getMessages(email));
     const paths = messages.flatMap(({ text, html }) =>
       [...`${text} ${html}`.matchAll(/https:\/\/kinrelay\.example(\/[^\s"<]*)/g)].map(
@@ -135,7 +118,7 @@ describe('a missed check-in', () => {
 
 describe('a check-in', () => {
   it('re-arms the pending rules of every record and notifies the successors', async () => {
-    const first = await createArmedFixture();
+    const first = await createArmedRuleFixture(server);
     const { owner } = first;
     const second = await addSuccessorFixture(server, {
       owner,
@@ -153,7 +136,7 @@ describe('a check-in', () => {
   });
 
   it('does not undo a release', async () => {
-    const { owner, isReleased } = await createPendingFixture();
+    const { owner, isReleased } = await createPendingRuleFixture(server);
     await runJobsAfter(server, 48 * HOUR_MS);
 
     await owner.post('/check-in');
@@ -162,7 +145,7 @@ describe('a check-in', () => {
   });
 
   it('is due at the shortest interval of the rules', async () => {
-    const first = await createArmedFixture();
+    const first = await createArmedRuleFixture(server);
     const second = await addSuccessorFixture(server, first);
 
     await second.armRule({ ...CHECK_IN_RULE, intervalDays: 3 });
@@ -173,7 +156,7 @@ describe('a check-in', () => {
 
 describe('a pause', () => {
   it('keeps the rule armed until the grace days after its end', async () => {
-    const { owner, getRule } = await createArmedFixture();
+    const { owner, getRule } = await createArmedRuleFixture(server);
 
     await owner.put('/check-in/pause', { days: 30 });
     await runJobsAfter(server, 32 * DAY_MS - 1);
@@ -182,7 +165,7 @@ describe('a pause', () => {
   });
 
   it('ends by itself', async () => {
-    const { owner, getRule } = await createArmedFixture();
+    const { owner, getRule } = await createArmedRuleFixture(server);
 
     await owner.put('/check-in/pause', { days: 30 });
     await runJobsAfter(server, 32 * DAY_MS);
@@ -191,7 +174,7 @@ describe('a pause', () => {
   });
 
   it('survives a check-in', async () => {
-    const { owner } = await createArmedFixture();
+    const { owner } = await createArmedRuleFixture(server);
     await owner.put('/check-in/pause', { days: 30 });
 
     const response = await owner.post('/check-in');
@@ -200,7 +183,7 @@ describe('a pause', () => {
   });
 
   it('can be ended early', async () => {
-    const { owner } = await createArmedFixture();
+    const { owner } = await createArmedRuleFixture(server);
     await owner.put('/check-in/pause', { days: 30 });
 
     const response = await owner.delete('/check-in/pause');
@@ -209,7 +192,7 @@ describe('a pause', () => {
   });
 
   it('returns 400 for 31 days', async () => {
-    const { owner } = await createArmedFixture();
+    const { owner } = await createArmedRuleFixture(server);
 
     const response = await owner.put('/check-in/pause', { days: 31 });
 
@@ -222,7 +205,7 @@ describe('a pause', () => {
 
 describe('a late warning', () => {
   async function createUndeliveredFixture(smtpCode) {
-    const fixture = await createArmedFixture();
+    const fixture = await createArmedRuleFixture(server);
     refuseMail(server, fixture.owner, smtpCode);
     await runJobsAfter(server, 9 * DAY_MS);
     return fixture;
@@ -259,88 +242,4 @@ describe('a late warning', () => {
 
     expect(await isReleased()).toBe(true);
   });
-});
-
-describe('an outage', () => {
-  it('from Monday 10:00 to Thursday 09:00 moves a Wednesday deadline to Friday 09:00', async () => {
-    const { owner, getRule } = await createPendingFixture();
-    const expectedDecideBy = getFutureTimestamp(server, 4 * DAY_MS);
-    await runJobsAfter(server, HOUR_MS);
-
-    await simulateOutage(server, 71 * HOUR_MS);
-    await runJobsAfter(server, 0);
-
-    expect(await getRule('missed_checkin')).toMatchObject({
-      state: 'pending',
-      decideBy: expectedDecideBy,
-    });
-    const kinds = await listNotificationKinds(server, owner);
-    expect(kinds.filter((kind) => kind === 'handoff_interrupted')).toHaveLength(1);
-  });
-
-  it('extends the window when the job starts before the API', async () => {
-    const { getRule } = await createPendingFixture();
-
-    server.clock.offsetMs += 3 * DAY_MS;
-    await server.runJobs();
-    await recordHeartbeat(server.dependencies, 'api');
-
-    expect((await getRule('missed_checkin')).decideBy).toBe(getFutureTimestamp(server, DAY_MS));
-  });
-
-  it('of the API alone holds the release while it lasts', async () => {
-    const { isReleased } = await createPendingFixture();
-    const lastAt = server.clock.now();
-    await server.advanceClock(49 * HOUR_MS);
-
-    await server.database
-      .update(heartbeats)
-      .set({ lastAt })
-      .where(eq(heartbeats.processRole, 'api'));
-    await server.runJobs();
-    await recordHeartbeat(server.dependencies, 'api');
-
-    expect(await isReleased()).toBe(false);
-  });
-
-  it('of 15 minutes does not extend the window', async () => {
-    const { isReleased } = await createPendingFixture();
-    await runJobsAfter(server, 48 * HOUR_MS - MINUTE_MS);
-
-    await simulateOutage(server, 15 * MINUTE_MS);
-    await server.runJobs();
-
-    expect(await isReleased()).toBe(true);
-  });
-
-  it('extends a window at most three times', async () => {
-    const { getRule } = await createPendingFixture();
-    const states = [];
-
-    for (let outageCount = 0; outageCount < 4; outageCount += 1) {
-      await simulateOutage(server, 3 * DAY_MS);
-      await server.runJobs();
-      states.push((await getRule('missed_checkin')).state);
-    }
-
-    expect(states).toEqual(['pending', 'pending', 'pending', 'released']);
-  });
-});
-
-it('reports when the job last ran', async () => {
-  await runJobsAfter(server, HOUR_MS);
-
-  const heartbeatAt = await getHandoffJobHeartbeat(server.dependencies);
-
-  expect(heartbeatAt).toEqual(server.clock.now());
-});
-
-it("records the API's heartbeat every 15 seconds", async () => {
-  server.clock.offsetMs += 15_000;
-
-  vi.advanceTimersByTime(15_000);
-
-  await expect
-    .poll(() => getAvailability(server.dependencies))
-    .toMatchObject({ apiHeartbeatAt: server.clock.now() });
 });
